@@ -1,0 +1,34 @@
+"""Builds the PostgreSQL and Redis settings from their URLs."""
+
+from typing import Any
+
+import environ
+
+CONNECT_TIMEOUT_SECONDS = 3
+REDIS_TIMEOUT_SECONDS = 0.5
+
+
+def build_databases(database_url: str, *, pool_size: int = 16) -> dict[str, Any]:
+    database = environ.Env.db_url_config(database_url)
+    database["CONN_HEALTH_CHECKS"] = True
+    database["OPTIONS"] = {
+        "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+        "pool": {"min_size": 2, "max_size": pool_size, "timeout": 5},
+        **database.get("OPTIONS", {}),
+    }
+    return {"default": database}
+
+
+def build_channel_layers(redis_url: str, *, prefix: str = "linkside") -> dict[str, Any]:
+    """Redis pub/sub ignores the database number, so `prefix` separates deployments."""
+    host = {
+        "address": redis_url,
+        "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        "socket_timeout": REDIS_TIMEOUT_SECONDS,
+    }
+    return {
+        "default": {
+            "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+            "CONFIG": {"hosts": [host], "prefix": prefix},
+        }
+    }
