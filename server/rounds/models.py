@@ -6,7 +6,10 @@ from django.db import models
 from common.league_time import to_league_time
 from members.models import Member
 
-MAX_GROUP_SIZE = 4
+COURSE_NAME_MAX_LENGTH = 100
+COURSE_ADDRESS_MAX_LENGTH = 200
+FORMAT_NOTE_MAX_LENGTH = 100
+NOTES_MAX_LENGTH = 1000
 
 
 class RoundFormat(models.TextChoices):
@@ -35,11 +38,11 @@ class Round(models.Model):
     date = models.DateField(db_index=True)
     season_year = models.PositiveSmallIntegerField()
     rsvp_deadline = models.DateTimeField()
-    course_name = models.CharField(max_length=100)
-    course_address = models.CharField(max_length=200, blank=True)
+    course_name = models.CharField(max_length=COURSE_NAME_MAX_LENGTH)
+    course_address = models.CharField(max_length=COURSE_ADDRESS_MAX_LENGTH, blank=True)
     format = models.CharField(max_length=16, choices=RoundFormat)
-    format_note = models.CharField(max_length=100, blank=True)
-    notes = models.CharField(max_length=1000, blank=True)
+    format_note = models.CharField(max_length=FORMAT_NOTE_MAX_LENGTH, blank=True)
+    notes = models.CharField(max_length=NOTES_MAX_LENGTH, blank=True)
     status = models.CharField(max_length=16, choices=RoundStatus, default=RoundStatus.SCHEDULED)
     pairings_version = models.PositiveIntegerField(default=0)
     created_by = models.ForeignKey(Member, models.PROTECT, related_name="+")

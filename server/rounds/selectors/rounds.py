@@ -1,0 +1,126 @@
+"""Reads of rounds, as plain dicts in the shape of RoundSerializer."""
+
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from django.contrib.postgres.aggregates import ArrayAgg
+from django.db.models import Count, Q, QuerySet
+
+from common.errors import NotFoundError
+from common.league_time import get_league_today
+from members.models import Member, MemberStatus
+from members.selectors import list_member_summaries
+from rounds.models import Attendance, Group, Round, RoundStatus, Rsvp, RsvpResponse
+
+ROUND_FIELDS = (
+    "id",
+    "date",
+    "course_name",
+    "course_address",
+    "tee_time",
+    "format",
+    "format_note",
+    "rsvp_deadline",
+    "notes",
+    "status",
+    "season_year",
+    "pairings_version",
+)
+
+
+def get_round(round_id: UUID, *, for_update: bool = False) -> Round:
+    """Every write to a round, its RSVPs, groups or attendance holds the `for_update` lock.
+
+    A transaction that also locks a member row locks it first.
+    """
+    rounds = Round.objects.select_for_update(no_key=True) if for_update else Round.objects.all()
+    try:
+        return rounds.get(id=round_id)
+    except Round.DoesNotExist:
+        raise NotFoundError("round_not_found", "We couldn't find that round.") from None
+
+
+def select_upcoming_rounds() -> QuerySet[Round]:
+    return Round.objects.filter(date__gte=get_league_today()).order_by("tee_time", "id")
+
+
+def select_past_rounds() -> QuerySet[Round]:
+    return Round.objects.filter(date__lt=get_league_today())
+
+
+def build_round_details(
+    rounds: Sequence[Round], *, viewer: Member, photo_base_url: str
+) -> list[dict[str, Any]]:
+    """Adds to `rounds` their counts, their groups and the RSVP and attendance of `viewer`."""
+    details = {
+        round.id: {
+            **{field: getattr(round, field) for field in ROUND_FIELDS},
+            "my_rsvp": None,
+            "in_count": 0,
+            "out_count": 0,
+            "no_response_count": 0,
+            "played_count": 0,
+            "has_played": False,
+            "groups": [],
+        }
+        for round in rounds
+    }
+    add_rsvps(details, viewer)
+    add_attendance(details, viewer)
+    add_groups(details, photo_base_url)
+    return list(details.values())
+
+
+def add_rsvps(details: dict[UUID, dict[str, Any]], viewer: Member) -> None:
+    """Counts active members. A completed round keeps every RSVP and awaits no response."""
+    rsvps = Rsvp.objects.filter(round__in=details)
+    for round_id, response in rsvps.filter(member=viewer).values_list("round", "response"):
+        details[round_id]["my_rsvp"] = response
+
+    counts = rsvps.values_list("round", "response", "member__status").annotate(Count("id"))
+    for round_id, response, member_status, count in counts:
+        detail = details[round_id]
+        if member_status == MemberStatus.ACTIVE or detail["status"] == RoundStatus.COMPLETED:
+            detail["in_count" if response == RsvpResponse.IN else "out_count"] += count
+
+    active_count = Member.objects.active().count()
+    for detail in details.values():
+        if detail["status"] != RoundStatus.COMPLETED:
+            response_count = detail["in_count"] + detail["out_count"]
+            # A deactivation can commit between the two counting queries.
+            detail["no_response_count"] = max(0, active_count - response_count)
+
+
+def add_attendance(details: dict[UUID, dict[str, Any]], viewer: Member) -> None:
+    counts = (
+        Attendance.objects.filter(round__in=details, played=True)
+        .values_list("round")
+        .annotate(played_count=Count("id"), own_count=Count("id", filter=Q(member=viewer)))
+    )
+    for round_id, played_count, own_count in counts:
+        details[round_id].update(played_count=played_count, has_played=own_count > 0)
+
+
+def add_groups(details: dict[UUID, dict[str, Any]], photo_base_url: str) -> None:
+    """Groups are ordered by number, and their members by name."""
+    groups = list(
+        Group.objects.filter(round__in=details)
+        .values("round", "number", "start_time")
+        .annotate(member_ids=ArrayAgg("group_members__member"))
+        .order_by("number")
+    )
+    member_ids = {member_id for group in groups for member_id in group["member_ids"]}
+    summaries = list_member_summaries(
+        Member.objects.filter(id__in=member_ids), photo_base_url=photo_base_url
+    )
+    index_by_id = {summary["id"]: index for index, summary in enumerate(summaries)}
+    for group in groups:
+        indexes = sorted(index_by_id[member_id] for member_id in group["member_ids"])
+        details[group["round"]]["groups"].append(
+            {
+                "number": group["number"],
+                "start_time": group["start_time"],
+                "members": [summaries[index] for index in indexes],
+            }
+        )
