@@ -1,0 +1,3 @@
+<resources>
+    <color name="link">#C3E26B</color>
+</resources>
