@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from accounts.views import SendCodeView, SignOutView, VerifyCodeView
+
+urlpatterns = [
+    path("auth/code", SendCodeView.as_view()),
+    path("auth/verify", VerifyCodeView.as_view()),
+    path("auth/sign-out", SignOutView.as_view()),
+]

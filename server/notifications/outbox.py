@@ -1,22 +1,23 @@
 """The interface through which other apps notify members."""
 
 from collections.abc import Iterable, Sequence
+from contextvars import ContextVar
 from dataclasses import asdict, dataclass
 from datetime import datetime
 from uuid import UUID
 
-from members.models import Member
-from notifications.models import Notification, NotificationKind, NotificationStatus
+from django.db import transaction
 
-TOGGLE_FIELD_BY_KIND = {
-    NotificationKind.PAIRINGS_POSTED: "notify_pairings",
-    NotificationKind.PAIRINGS_UPDATED: "notify_pairings",
-    NotificationKind.ROUND_CHANGED: "notify_pairings",
-    NotificationKind.ROUND_CANCELLED: "notify_pairings",
-    NotificationKind.PLAYER_DROPPED: "notify_pairings",
-    NotificationKind.RSVP_REMINDER: "notify_rsvp",
-    NotificationKind.REFERRAL_RECEIVED: "notify_referrals",
-}
+from members.models import Member
+from notifications.models import (
+    TOGGLE_FIELD_BY_KIND,
+    Notification,
+    NotificationKind,
+    NotificationStatus,
+)
+from notifications.tasks import dispatch_notifications, queue_task
+
+undispatched_ids: ContextVar[tuple[UUID, ...]] = ContextVar("undispatched_ids", default=())
 
 
 @dataclass(frozen=True)
@@ -24,6 +25,14 @@ class Message:
     member_id: UUID
     title: str
     body: str
+
+
+def dispatch_committed_notifications() -> None:
+    """Queues one task for all of a transaction's rows, however often it was registered."""
+    notification_ids = undispatched_ids.get()
+    undispatched_ids.set(())
+    if notification_ids:
+        queue_task(dispatch_notifications.s(notification_ids))
 
 
 def queue_notifications(
@@ -57,15 +66,15 @@ def queue_notifications(
         if message.member_id in recipient_ids
     ]
     Notification.objects.bulk_create(notifications, ignore_conflicts=True)
+    undispatched_ids.set((*undispatched_ids.get(), *(row.id for row in notifications)))
+    transaction.on_commit(dispatch_committed_notifications)
 
 
 def drop_pending_notifications(
     *, kind: NotificationKind, round_id: UUID, member_ids: Iterable[UUID] | None = None
 ) -> None:
     """Drops the undelivered rows of `kind` for `round_id`, of `member_ids` or of every member."""
-    notifications = Notification.objects.filter(
-        kind=kind, round_id=round_id, status=NotificationStatus.PENDING
-    )
+    notifications = Notification.objects.pending().filter(kind=kind, round_id=round_id)
     if member_ids is not None:
         notifications = notifications.filter(member_id__in=member_ids)
     notifications.update(status=NotificationStatus.DROPPED)

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from notifications.views import DeviceView
+
+urlpatterns = [
+    path("me/device", DeviceView.as_view()),
+]

@@ -13,3 +13,5 @@ CELERY_BROKER_URL = "memory://"
 
 DEFAULT_FROM_EMAIL = "linkside@example.com"
 SMS_GATEWAY_ADDRESS = "{digits}@sms.example.com"
+
+TALKING_POINTS_GENERATOR = "tests.talking_points.fakes.FixedGenerator"

@@ -44,6 +44,7 @@ LEAGUE_TIME_ZONE = env.str("LEAGUE_TIME_ZONE", default="America/Denver")
 
 MEDIA_URL = "/photos/"
 EMAIL_TIMEOUT = 5
+SIGN_IN_TEXT_TIMEOUT_SECONDS = 7
 TRUSTED_PROXY_COUNT = 0
 
 PUSH_GATEWAY = "notifications.socket_gateway.SocketPushGateway"
@@ -97,8 +98,11 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "max_retries": 0,
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+    "socket_timeout": REDIS_TIMEOUT_SECONDS,
 }
 CELERY_BEAT_SCHEDULE = {
     "requeue-notifications": {"task": "notifications.tasks.requeue_notifications", "schedule": 60},
     "create-due-reminders": {"task": "rounds.tasks.create_due_reminders", "schedule": 60},
+    "purge-sign-in-rows": {"task": "accounts.tasks.purge_expired_sign_in_rows", "schedule": 3600},
+    "purge-notifications": {"task": "notifications.tasks.purge_notifications", "schedule": 3600},
 }
