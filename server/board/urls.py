@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from board.views import BoardView
+
+urlpatterns = [
+    path("board", BoardView.as_view()),
+]

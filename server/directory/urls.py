@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from directory.views import DirectoryView
+
+urlpatterns = [
+    path("members", DirectoryView.as_view()),
+]

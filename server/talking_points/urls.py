@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from talking_points.views import TalkingPointsView
+
+urlpatterns = [
+    path("rounds/<uuid:round_id>/talking-points", TalkingPointsView.as_view()),
+]
