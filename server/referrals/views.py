@@ -34,13 +34,12 @@ class ReferralListView(APIView):
     def get(self, request: MemberRequest) -> Response:
         query = validate_input(ReferralQuerySerializer, request.query_params)
         referrals = list_referrals(member=request.user, direction=query["direction"])
-        pagination = ReferralPagination()
-        results = pagination.paginate_queryset(
+        results, next_url = ReferralPagination().paginate_referrals(
             referrals.select_related("giver", "receiver"), request
         )
         page = {
             "results": results,
-            "next": pagination.get_next_link(),
+            "next": next_url,
             "pending_count": referrals.filter(status=ReferralStatus.PENDING).count(),
         }
         return Response(ReferralPageSerializer(page, context={"request": request}).data)

@@ -3,9 +3,9 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from django.db import connection
 from django.utils import timezone
 
+from common.database import release_database_connection
 from common.errors import UnavailableError
 from members.models import Member
 from talking_points.generator import GenerationError, PartnerFacts, load_generator
@@ -99,8 +99,7 @@ def generate_talking_points(
 def request_bullets(facts_by_partner_id: dict[UUID, PartnerFacts]) -> dict[UUID, list[str]]:
     if not facts_by_partner_id:
         return {}
-    if not connection.in_atomic_block:
-        connection.close()
+    release_database_connection()
     try:
         bullet_lists = load_generator().generate_bullets(list(facts_by_partner_id.values()))
     except GenerationError as error:
