@@ -1,4 +1,6 @@
-from django.db import connection
+from django.db import InterfaceError, OperationalError, connection
+
+DATABASE_ERRORS = (OperationalError, InterfaceError)
 
 
 def release_database_connection() -> None:
@@ -8,3 +10,11 @@ def release_database_connection() -> None:
     """
     if not connection.in_atomic_block:
         connection.close()
+
+
+def replace_broken_connections() -> None:
+    """Checks all idle pooled connections at once, as a database restart breaks them all.
+
+    On its own the pool finds them one by one, with a growing delay that fails several requests.
+    """
+    connection.pool.check()  # type: ignore[attr-defined]

@@ -17,6 +17,8 @@ logger = logging.getLogger(__name__)
 Resource = Literal["rounds", "members", "referrals", "board"]
 
 LEAGUE_GROUP = "league"
+# No socket joins this group.
+PROBE_GROUP = "probe"
 CHANNEL_LAYER_ERRORS = (RedisError, OSError)
 PUBLISH_WAIT_SECONDS = 0.3
 
@@ -40,6 +42,10 @@ async def publish_event(groups: Iterable[str], message: dict[str, Any]) -> bool:
         logger.warning("Event %s not published: %s", message["type"], type(error).__name__)
         return False
     return True
+
+
+async def is_channel_layer_available() -> bool:
+    return await publish_event([PROBE_GROUP], {"type": "probe"})
 
 
 @async_to_sync

@@ -3,11 +3,11 @@
 import logging
 from typing import Any
 
-from django.db import InterfaceError, OperationalError
 from django.http import Http404, HttpRequest, HttpResponse
 from rest_framework import exceptions
 from rest_framework.response import Response
 
+from common.database import DATABASE_ERRORS, replace_broken_connections
 from common.errors import ApiError
 from common.json_format import render_json
 
@@ -67,8 +67,9 @@ def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response 
         return Response(body, error.status_code, headers=headers)
     if isinstance(error, Http404):
         return Response(build_generic_error_body(404), 404)
-    if isinstance(error, OperationalError | InterfaceError):
+    if isinstance(error, DATABASE_ERRORS):
         logger.error("Database unavailable: %s", type(error).__name__)
+        replace_broken_connections()
         return Response(build_generic_error_body(503), 503)
     return None
 

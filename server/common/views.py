@@ -22,8 +22,9 @@ class HealthSerializer(serializers.Serializer):
 class HealthView(PublicView):
     @extend_schema(responses=HealthSerializer)
     def get(self, request: Request) -> Response:
-        # Taking a pooled connection runs its health check; a failure is answered with 503.
-        connection.ensure_connection()
+        # The exception handler answers a database failure with 503.
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT 1")
         return Response({"status": "ok"})
 
 

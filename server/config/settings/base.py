@@ -1,10 +1,12 @@
 """Settings shared by every environment. Addresses and secrets are set by each environment."""
 
 from pathlib import Path
+from typing import Any
 
 import environ
 
 from config.settings.connections import REDIS_TIMEOUT_SECONDS
+from config.settings.environment import read_time_zone
 
 env = environ.Env()
 
@@ -40,18 +42,40 @@ DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 USE_I18N = False
 TIME_ZONE = "UTC"
-LEAGUE_TIME_ZONE = env.str("LEAGUE_TIME_ZONE", default="America/Denver")
+LEAGUE_TIME_ZONE = read_time_zone("LEAGUE_TIME_ZONE", default="America/Denver")
 
 MEDIA_URL = "/photos/"
 EMAIL_TIMEOUT = 5
 SIGN_IN_TEXT_TIMEOUT_SECONDS = 7
 TRUSTED_PROXY_COUNT = 0
 
+SOCKET_AUTHENTICATION_TIMEOUT_SECONDS = 10.0
+SOCKET_CHECK_INTERVAL_SECONDS = 30.0
+
 PUSH_GATEWAY = "notifications.socket_gateway.SocketPushGateway"
 TALKING_POINTS_GENERATOR = "talking_points.chat_completions.ChatCompletionsGenerator"
 LLM_BASE_URL = env.str("LLM_BASE_URL", default="")
 LLM_MODEL = env.str("LLM_MODEL", default="")
 LLM_API_KEY = env.str("LLM_API_KEY", default="")
+
+LOGGING: dict[str, Any] = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {
+        "redacting": {
+            "class": "common.log_redaction.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s: %(message)s",
+        }
+    },
+    "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    "root": {"handlers": ["stderr"], "level": "WARNING"},
+    # Each entry drops that logger's own handlers, so that every record is redacted.
+    "loggers": {
+        "django": {"level": "WARNING"},
+        "django.request": {"level": "ERROR"},
+        "uvicorn": {"level": "INFO", "propagate": True},
+    },
+}
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerTokenAuthentication"],

@@ -13,7 +13,9 @@ def build_databases(database_url: str, *, pool_size: int = 16) -> dict[str, Any]
     database["CONN_HEALTH_CHECKS"] = True
     database["OPTIONS"] = {
         "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-        "pool": {"min_size": 2, "max_size": pool_size, "timeout": 5},
+        # A short reconnect_timeout ends the pool's exponential backoff, so that the first request
+        # after a long outage connects at once.
+        "pool": {"min_size": 2, "max_size": pool_size, "timeout": 5, "reconnect_timeout": 3},
         **database.get("OPTIONS", {}),
     }
     return {"default": database}
