@@ -41,3 +41,10 @@ class ProfileUpdateSerializer(serializers.Serializer):
     notify_pairings = serializers.BooleanField()
     notify_rsvp = serializers.BooleanField()
     notify_referrals = serializers.BooleanField()
+
+
+class PhotoUploadSerializer(serializers.Serializer):
+    photo = serializers.FileField(
+        help_text="A JPEG, PNG or WebP image of at most 5 MB.",
+        error_messages=dict.fromkeys(["required", "null", "invalid", "empty"], "Choose a photo."),
+    )
