@@ -6,11 +6,12 @@ from operator import add, sub
 from random import Random
 
 MAX_GROUP_SIZE = 4
-MAX_EVALUATION_COUNT = 2_000_000
-MAX_ITERATION_COUNT = 10_000
+MAX_EVALUATION_COUNT = 1_200_000
+MAX_ITERATION_COUNT = 4_000
+# How many players with a nonzero cost each iteration tries to swap.
 CANDIDATE_COUNT = 8
 MIN_TABU_TENURE = 2
-MAX_TABU_TENURE = 8
+MAX_TABU_TENURE = 4
 
 
 def solve_groups(
@@ -21,8 +22,9 @@ def solve_groups(
 ) -> list[list[int]]:
     """Returns the fewest groups, as even in size as possible, largest first.
 
-    Minimizes the pairs who met before, then the pairs from one industry. `industries` has one
-    entry per player; None matches no other entry. The result depends only on the arguments.
+    Minimizes, in order of priority: the pairs who met before, how often those pairs met, and the
+    pairs from one industry. `industries` has one entry per player, where None matches no other.
+    `meeting_counts` has only the pairs who met. The result depends only on the arguments.
     """
     random = Random(seed)
     player_count = len(industries)
@@ -48,10 +50,12 @@ def build_pair_costs(
     ]
     for player, row in enumerate(costs):
         row[player] = 0
-    # A grouping has at most 1.5 pairs per player, so one repeat outweighs all industry pairs.
-    repeat_cost = 2 * len(industries)
+    # Each weight exceeds the largest possible total of the objectives below it.
+    pair_count_bound = 2 * len(industries)
+    meeting_weight = pair_count_bound
+    repeat_weight = pair_count_bound * meeting_weight * max(meeting_counts.values(), default=0)
     for (first, second), meeting_count in meeting_counts.items():
-        costs[first][second] += repeat_cost * meeting_count**2
+        costs[first][second] += repeat_weight + meeting_weight * meeting_count
         costs[second][first] = costs[first][second]
     return costs
 

@@ -1,6 +1,8 @@
 """Reads of rounds, as plain dicts in the shape of RoundSerializer."""
 
+from collections import defaultdict
 from collections.abc import Sequence
+from operator import itemgetter
 from typing import Any
 from uuid import UUID
 
@@ -11,7 +13,7 @@ from common.errors import NotFoundError
 from common.league_time import get_league_today
 from members.models import Member, MemberStatus
 from members.selectors import list_member_summaries
-from rounds.models import Attendance, Group, Round, RoundStatus, Rsvp, RsvpResponse
+from rounds.models import Attendance, Round, RoundStatus, Rsvp, RsvpResponse
 
 ROUND_FIELDS = (
     "id",
@@ -53,7 +55,7 @@ def build_round_details(
     rounds: Sequence[Round], *, viewer: Member, photo_base_url: str
 ) -> list[dict[str, Any]]:
     """Adds to `rounds` their counts, their groups and the RSVP and attendance of `viewer`."""
-    details = {
+    details: dict[UUID, dict[str, Any]] = {
         round.id: {
             **{field: getattr(round, field) for field in ROUND_FIELDS},
             "my_rsvp": None,
@@ -74,13 +76,15 @@ def build_round_details(
 
 def add_rsvps(details: dict[UUID, dict[str, Any]], viewer: Member) -> None:
     """Counts active members. A completed round keeps every RSVP and awaits no response."""
-    rsvps = Rsvp.objects.filter(round__in=details)
-    for round_id, response in rsvps.filter(member=viewer).values_list("round", "response"):
-        details[round_id]["my_rsvp"] = response
-
-    counts = rsvps.values_list("round", "response", "member__status").annotate(Count("id"))
-    for round_id, response, member_status, count in counts:
+    counts = (
+        Rsvp.objects.filter(round__in=details)
+        .values_list("round", "response", "member__status")
+        .annotate(count=Count("id"), own_count=Count("id", filter=Q(member=viewer)))
+    )
+    for round_id, response, member_status, count, own_count in counts:
         detail = details[round_id]
+        if own_count:
+            detail["my_rsvp"] = response
         if member_status == MemberStatus.ACTIVE or detail["status"] == RoundStatus.COMPLETED:
             detail["in_count" if response == RsvpResponse.IN else "out_count"] += count
 
@@ -103,24 +107,27 @@ def add_attendance(details: dict[UUID, dict[str, Any]], viewer: Member) -> None:
 
 
 def add_groups(details: dict[UUID, dict[str, Any]], photo_base_url: str) -> None:
-    """Groups are ordered by number, and their members by name."""
-    groups = list(
-        Group.objects.filter(round__in=details)
-        .values("round", "number", "start_time")
-        .annotate(member_ids=ArrayAgg("group_members__member"))
-        .order_by("number")
-    )
-    member_ids = {member_id for group in groups for member_id in group["member_ids"]}
-    summaries = list_member_summaries(
-        Member.objects.filter(id__in=member_ids), photo_base_url=photo_base_url
-    )
-    index_by_id = {summary["id"]: index for index, summary in enumerate(summaries)}
-    for group in groups:
-        indexes = sorted(index_by_id[member_id] for member_id in group["member_ids"])
-        details[group["round"]]["groups"].append(
-            {
-                "number": group["number"],
-                "start_time": group["start_time"],
-                "members": [summaries[index] for index in indexes],
-            }
+    """Groups are ordered by number, and their members by name.
+
+    One row per member, with parallel arrays over their groups, keeps a page of rounds small.
+    """
+    members = (
+        Member.objects.filter(group_memberships__round__in=details)
+        .annotate(
+            round_ids=ArrayAgg("group_memberships__round"),
+            numbers=ArrayAgg("group_memberships__group__number"),
+            start_times=ArrayAgg("group_memberships__group__start_time"),
         )
+        .order_by("name", "id")
+    )
+    array_fields = ("round_ids", "numbers", "start_times")
+    members_by_group = defaultdict(list)
+    for summary in list_member_summaries(members, *array_fields, photo_base_url=photo_base_url):
+        for group in zip(*[summary.pop(field) for field in array_fields], strict=True):
+            members_by_group[group].append(summary)
+
+    for (round_id, number, start_time), summaries in members_by_group.items():
+        group_detail = {"number": number, "start_time": start_time, "members": summaries}
+        details[round_id]["groups"].append(group_detail)
+    for detail in details.values():
+        detail["groups"].sort(key=itemgetter("number"))

@@ -4,9 +4,9 @@ from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from common.pagination import PagePagination
 from common.validation import validate_input
 from members.permissions import AdminView, MemberRequest
+from rounds.pagination import PastRoundsPagination
 from rounds.selectors.rounds import get_round, select_past_rounds, select_upcoming_rounds
 from rounds.serializers.rounds import (
     RoundInputSerializer,
@@ -22,11 +22,6 @@ class UpcomingRoundsView(APIView):
     @extend_schema(responses=RoundSerializer(many=True))
     def get(self, request: MemberRequest) -> Response:
         return Response(serialize_rounds(request, list(select_upcoming_rounds())))
-
-
-class PastRoundsPagination(PagePagination):
-    ordering = ("-tee_time", "-id")
-    page_size = 10
 
 
 class PastRoundsView(APIView):
