@@ -1,3 +1,5 @@
+from typing import Any
+
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 from django.urls import path, re_path
@@ -18,8 +20,11 @@ http_application = BodyLimitMiddleware(
     max_size=MAX_BODY_BYTE_COUNT,
     max_size_by_route={("POST", "/me/photo"): MAX_PHOTO_BYTE_COUNT + MULTIPART_OVERHEAD_BYTE_COUNT},
 )
-socket_application = SecureSocketMiddleware(
-    URLRouter([path("ws/events", EventConsumer.as_asgi()), re_path("", deny_socket)])
-)
+# The stubs type `path` and `re_path` for HTTP views only.
+socket_routes: list[Any] = [
+    path("ws/events", EventConsumer.as_asgi()),  # type: ignore[arg-type]
+    re_path("", deny_socket),  # type: ignore[arg-type]
+]
+socket_application = SecureSocketMiddleware(URLRouter(socket_routes))
 
 application = ProtocolTypeRouter({"http": http_application, "websocket": socket_application})

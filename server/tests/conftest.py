@@ -5,6 +5,8 @@ import pytest
 from tests.api_client import create_client
 from tests.members.factories import MemberFactory
 
+pytest_plugins = ["tests.mail_server", "tests.outages"]
+
 # Monday, 10:00 AM league time.
 DEFAULT_NOW = datetime(2027, 5, 10, 16, 0, tzinfo=UTC)
 
