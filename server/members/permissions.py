@@ -17,6 +17,6 @@ class IsLeagueAdmin(BasePermission):
 
 
 class AdminView(APIView):
-    """Base class of the `/admin/*` routes."""
+    """Restricted to league admins."""
 
     permission_classes = [IsLeagueAdmin]
