@@ -18,7 +18,9 @@ ABSENCE_RATE = 0.04
 
 def create_rounds(members_by_name: dict[str, Member]) -> None:
     builder = RoundBuilder(members_by_name)
-    for round in build_completed_rounds():
+    first_round, *later_rounds = build_completed_rounds()
+    builder.add_past_round(first_round, group_names=[MAYA, DANIEL, TOM])
+    for round in later_rounds:
         builder.add_past_round(round)
     builder.add_past_round(build_weekly_round(-1, RoundStatus.PAIRINGS_POSTED))
     builder.add_next_round(build_next_round())
@@ -47,10 +49,12 @@ class RoundBuilder:
         self.group_members: list[GroupMember] = []
         self.attendances: list[Attendance] = []
 
-    def add_past_round(self, round: Round) -> None:
+    def add_past_round(self, round: Round, *, group_names: Sequence[str] = ()) -> None:
+        """The groups are random, except for one of `group_names`."""
         is_completed = round.status == RoundStatus.COMPLETED
         candidates = self.shuffle_participants(
-            include_inactive=is_completed and round.date < get_season_start()
+            include_inactive=is_completed and round.date < get_season_start(),
+            excluded_names=group_names,
         )
         player_count = self.random.randint(18, 26)
         players = candidates[:player_count]
@@ -59,6 +63,9 @@ class RoundBuilder:
         while any({MAYA, PRIYA} <= {member.name for member in group} for group in groups):
             self.random.shuffle(players)
             groups = split_into_groups(players)
+        if group_names:
+            groups.append([self.members_by_name[name] for name in group_names])
+            players += groups[-1]
         self.add_round(round, players, candidates[player_count:][:4])
         self.add_groups(round, groups)
         if is_completed:

@@ -36,7 +36,7 @@ COURSES = [
 INDOOR_COURSE = Course("Fore Seasons Indoor Golf", "1500 Depot St, Denver", RoundFormat.STROKE)
 
 HISTORY_WEEK_COUNT = 12
-INDOOR_TEE_HOURS = (9, 12, 15)
+INDOOR_TEE_HOURS = (9, 12, 15, 10, 13, 16)
 
 
 def build_round(tee_time: datetime, course: Course, status: RoundStatus) -> Round:
