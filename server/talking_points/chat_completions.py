@@ -1,10 +1,8 @@
 """The client for a model server that speaks the OpenAI-style chat-completions protocol."""
 
 import asyncio
-import ssl
 from collections.abc import Sequence
 from dataclasses import asdict
-from functools import cache
 from typing import Any
 
 import httpx
@@ -21,8 +19,11 @@ from talking_points.generator import (
 )
 from talking_points.reply_parsing import parse_bullets
 
-DEADLINE_SECONDS = 7.0
+# Leaves time for the rest of the request, which must be answered within 8 s.
+DEADLINE_SECONDS = 6.5
 REPLY_MAX_BYTES = 128 * 1024
+# Shared, since loading the CA bundle for each client would block the event loop.
+SSL_CONTEXT = httpx.create_ssl_context()
 
 INSTRUCTIONS = (
     "You prepare a member of a business networking golf league to talk with a playing partner. "
@@ -39,19 +40,11 @@ class ChatCompletionsGenerator(TalkingPointsGenerator):
     def generate_bullets(self, partners: Sequence[PartnerFacts]) -> list[list[str]]:
         if not settings.LLM_BASE_URL:
             raise GenerationError("LLM_BASE_URL is not set.")
-        bodies = async_to_sync(fetch_completions)(partners, load_ssl_context())
+        bodies = async_to_sync(fetch_completions)(partners)
         return [parse_bullets(body) for body in bodies]
 
 
-@cache
-def load_ssl_context() -> ssl.SSLContext:
-    """Cached, since loading the CA bundle for each client would block the event loop."""
-    return httpx.create_ssl_context()
-
-
-async def fetch_completions(
-    partners: Sequence[PartnerFacts], ssl_context: ssl.SSLContext
-) -> list[bytes]:
+async def fetch_completions(partners: Sequence[PartnerFacts]) -> list[bytes]:
     """Sends one request per partner, in parallel. The first failure cancels the others.
 
     httpx's timeouts restart with each byte received, so one deadline covers the whole exchange.
@@ -59,7 +52,7 @@ async def fetch_completions(
     try:
         async with (
             asyncio.timeout(DEADLINE_SECONDS),
-            httpx.AsyncClient(headers=build_headers(), verify=ssl_context, timeout=None) as client,
+            httpx.AsyncClient(headers=build_headers(), verify=SSL_CONTEXT, timeout=None) as client,
             asyncio.TaskGroup() as task_group,
         ):
             tasks = [task_group.create_task(fetch_completion(client, facts)) for facts in partners]

@@ -25,7 +25,8 @@ EMAIL_PATTERN = re.compile(
 )
 
 DIGIT = r"(?:\d|(?i:\b(?:zero|oh|one|two|three|four|five|six|seven|eight|nine)\b))"
-SEPARATOR = r"[\s()\[\]./_*~|\u00b7\u2022\u2010-\u2015\u2212-]"
+# A comma counts only before a space, so that an amount such as 1,250,000 is kept.
+SEPARATOR = r"(?:[\s()\[\]./_*~|\u00b7\u2022\u2010-\u2015\u2212-]|,(?=\s))"
 PHONE_PATTERN = re.compile(
     rf"""[+(]*(?:
         (?:1{SEPARATOR}{{0,2}})?(?:
