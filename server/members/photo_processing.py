@@ -3,7 +3,7 @@
 from io import BytesIO
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from common.errors import InvalidInputError
 
@@ -32,13 +32,21 @@ def convert_to_rgba(image: Image.Image) -> Image.Image:
     return image.convert("RGBA")
 
 
+def apply_orientation(image: Image.Image) -> None:
+    exif = image.getexif()
+    # `exif_transpose` serializes the other tags again, and raises if one is malformed.
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    ImageOps.exif_transpose(image, in_place=True)
+
+
 def decode_image(upload: IO[bytes]) -> Image.Image:
     """Returns the first frame of `upload`, upright and in RGBA mode."""
     with Image.open(upload, formats=ACCEPTED_FORMATS) as image:
         check_pixel_count(image, MAX_PIXEL_COUNT)
         image.draft(None, PHOTO_SIZE)
         check_pixel_count(image, MAX_DECODED_PIXEL_COUNT)
-        ImageOps.exif_transpose(image, in_place=True)
+        apply_orientation(image)
         return convert_to_rgba(image)
 
 

@@ -1,3 +1,6 @@
+from collections.abc import Mapping
+from typing import IO, Any
+
 from django.core.files.storage import default_storage
 from django.http import Http404, HttpRequest, HttpResponse
 from django.views import View
@@ -17,6 +20,18 @@ from members.services import remove_photo, set_photo, update_profile
 PHOTO_CACHE_CONTROL = "private, max-age=31536000, immutable"
 
 
+class Utf8MultiPartParser(MultiPartParser):
+    """Ignores the request's `charset`: Django accepts codecs such as idna, which then raise."""
+
+    def parse(
+        self,
+        stream: IO[Any],
+        media_type: str | None = None,
+        parser_context: Mapping[str, Any] | None = None,
+    ) -> Any:
+        return super().parse(stream, media_type, {**(parser_context or {}), "encoding": "utf-8"})
+
+
 def build_profile_response(request: MemberRequest, member: Member) -> Response:
     return Response(ProfileSerializer(member, context={"request": request}).data)
 
@@ -33,7 +48,7 @@ class ProfileView(APIView):
 
 
 class ProfilePhotoView(APIView):
-    parser_classes = [MultiPartParser]
+    parser_classes = [Utf8MultiPartParser]
 
     @extend_schema(request=PhotoUploadSerializer, responses=ProfileSerializer)
     def post(self, request: MemberRequest) -> Response:

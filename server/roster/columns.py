@@ -127,6 +127,6 @@ def infer_layout(records: list[Record]) -> Layout:
         raise RosterError(
             "no_phone_column",
             f"We found no mobile numbers. Line {records[0].line_number} reads "
-            f"{quote_value(', '.join(records[0].cells))}. {HEADER_ADVICE}",
+            f"{quote_value(', '.join(filter(None, records[0].cells)))}. {HEADER_ADVICE}",
         )
     return Layout(indexes_by_field, max(len(record.cells) for record in records))

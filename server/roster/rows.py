@@ -11,6 +11,7 @@ PHONE_LABEL_PATTERN = re.compile(r"\b(cell|mobile|phone|tel)\b", re.IGNORECASE)
 # A spreadsheet that stores the phone as a number may export it as 3035550142.0.
 ZERO_FRACTION_PATTERN = re.compile(r"(?<=\d{10})[.,]0{1,2}$")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d[.,]\d+e\+?\d+", re.IGNORECASE)
+PHONE_MIN_LENGTH = 7
 QUOTED_VALUE_MAX_LENGTH = 40
 
 
@@ -65,6 +66,8 @@ def parse_industry(text: str) -> Industry | None:
 
 def parse_phone(text: str) -> str | None:
     """Returns the E.164 form of a cell that holds one phone number and nothing else."""
+    if len(text) < PHONE_MIN_LENGTH:
+        return None
     number_text = ZERO_FRACTION_PATTERN.sub("", PHONE_LABEL_PATTERN.sub("", text))
     # `normalize_phone` would drop a name or an extension, and read an exponent as digits.
     if any(character.isalpha() for character in number_text):

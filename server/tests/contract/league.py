@@ -14,6 +14,7 @@ from django.utils import timezone
 from accounts.sign_in import store_code
 from members.services import set_photo
 from tests.api_client import create_client
+from tests.contract.routes import PHOTO_UPLOAD
 from tests.members.factories import MemberFactory
 from tests.members.images import create_jpeg
 from tests.referrals.factories import ReferralFactory
@@ -81,7 +82,7 @@ class League:
         return self.send_raw(route, self.substitute_variables(json.dumps(body)))
 
     def send_example(self, route, query_string=None):
-        if str(route) == "POST /me/photo":
+        if route == PHOTO_UPLOAD:
             content, content_type = build_photo_body(create_jpeg()), MULTIPART_CONTENT
         else:
             content = self.substitute_variables(json.dumps(route.body)) if route.body else ""

@@ -61,6 +61,9 @@ PAIRINGS = {
     "groups": [{"memberIds": ["$partner"], "startTime": "2027-05-14T16:10:00Z"}],
 }
 
+PHOTO_UPLOAD = Route("POST", "/me/photo", MEMBER)
+ROSTER_IMPORT = Route("POST", "/admin/members/import", ADMIN, body=ROSTER)
+
 ROUTES = [
     Route("GET", "/health", PUBLIC),
     Route("GET", "/photos/$photo_name", PUBLIC),
@@ -70,7 +73,7 @@ ROUTES = [
     Route("GET", "/league", MEMBER),
     Route("GET", "/me", MEMBER),
     Route("PATCH", "/me", MEMBER, body=PROFILE),
-    Route("POST", "/me/photo", MEMBER),
+    PHOTO_UPLOAD,
     Route("DELETE", "/me/photo", MEMBER),
     Route("PUT", "/me/device", MEMBER, 204, {"deviceToken": "installation-1"}),
     Route("DELETE", "/me/device", MEMBER, 204),
@@ -90,7 +93,7 @@ ROUTES = [
     Route("GET", "/admin/members", ADMIN),
     Route("POST", "/admin/members", ADMIN, 201, NEW_MEMBER),
     Route("PATCH", "/admin/members/$partner", ADMIN, body=MEMBER_CHANGES),
-    Route("POST", "/admin/members/import", ADMIN, body=ROSTER),
+    ROSTER_IMPORT,
     Route("POST", "/admin/rounds", ADMIN, 201, ROUND),
     Route("POST", "/admin/rounds/series", ADMIN, 201, {**ROUND, "weekCount": 2}),
     Route("PATCH", "/admin/rounds/$round", ADMIN, body=ROUND),

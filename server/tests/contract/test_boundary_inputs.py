@@ -10,7 +10,9 @@ from django.test.client import MULTIPART_CONTENT
 
 from tests.api_client import find_operation
 from tests.contract.json_paths import list_paths, replace_value
-from tests.contract.routes import JSON_ROUTES, ROUTES
+from tests.contract.league import build_photo_body
+from tests.contract.routes import JSON_ROUTES, PHOTO_UPLOAD, ROUTES
+from tests.members.images import create_jpeg
 
 FIELD_VALUES = [
     None,
@@ -85,6 +87,12 @@ def test_malformed_body_is_no_server_error(league, route):
 def test_wrong_content_type_is_no_server_error(league, route):
     for content_type in CONTENT_TYPES:
         assert league.send_raw(route, b"{}", content_type).status_code < 500, content_type
+
+
+def test_multipart_charset_is_ignored(league):
+    content, content_type = build_photo_body(create_jpeg()), f"{MULTIPART_CONTENT}; charset=idna"
+
+    assert league.send_raw(PHOTO_UPLOAD, content, content_type).status_code == 200
 
 
 def test_malformed_query_parameter_is_no_server_error(league):

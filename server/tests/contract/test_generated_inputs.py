@@ -15,7 +15,7 @@ from PIL import ExifTags, Image
 
 from tests.contract.json_paths import list_paths, replace_value
 from tests.contract.league import build_photo_body
-from tests.contract.routes import JSON_ROUTES, ROSTER, ROUTES
+from tests.contract.routes import JSON_ROUTES, PHOTO_UPLOAD, ROSTER, ROSTER_IMPORT
 from tests.members.images import encode_image
 
 fuzz_settings = settings(
@@ -27,7 +27,6 @@ fuzz_settings = settings(
     suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
 )
 
-ROUTES_BY_NAME = {str(route): route for route in ROUTES}
 ROSTER_TOKENS = [
     *["\n", "\r", "\t", ",", ";", '"', " ", "\ufeff"],
     *["phone", "name", "last name", "industry", "Legal", "3035550177", "+44 7400 123456"],
@@ -92,7 +91,7 @@ def test_generated_body_is_no_server_error(league, route, data):
 def test_generated_roster_is_no_server_error(league, tokens):
     body = {**ROSTER, "rosterText": "".join(tokens)}
 
-    assert league.send_json(ROUTES_BY_NAME["POST /admin/members/import"], body).status_code < 500
+    assert league.send_json(ROSTER_IMPORT, body).status_code < 500
 
 
 @pytest.mark.filterwarnings("ignore:::PIL")
@@ -105,6 +104,6 @@ def test_corrupted_photo_upload_is_no_server_error(league, image_format, data):
     for index, byte in data.draw(changes).items():
         content[index] = byte
 
-    response = league.send_raw(ROUTES_BY_NAME["POST /me/photo"], bytes(content), MULTIPART_CONTENT)
+    response = league.send_raw(PHOTO_UPLOAD, bytes(content), MULTIPART_CONTENT)
 
     assert response.status_code < 500

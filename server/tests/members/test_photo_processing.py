@@ -49,6 +49,18 @@ def test_exif_orientation_is_applied():
     assert [photo.getpixel((400, 50)), photo.getpixel((100, 460))] == [RED, BLUE]
 
 
+def test_malformed_exif_tag_does_not_prevent_orientation():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 3
+    exif[ExifTags.Base.Make] = "Camera"
+    # Renumbers the text tag Make (0x010F) as the integer tag ImageWidth (0x0100).
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x00")
+    image = Image.new("RGB", (64, 64), "blue")
+    image.paste("red", (0, 0, 64, 32))
+
+    assert convert_photo(encode_image(image, exif=malformed_exif)).getpixel((256, 480)) == RED
+
+
 def test_metadata_is_removed():
     photo = convert_photo(create_camera_jpeg())
 

@@ -5,6 +5,7 @@ import pytest
 from django.utils import timezone
 
 from members.models import Member
+from tests.accounts.helpers import post_code, receive_codes
 from tests.api_client import create_client
 from tests.concurrency import run_in_parallel
 from tests.members.factories import MemberFactory
@@ -118,6 +119,15 @@ def test_unchanged_sign_in_address_keeps_tokens(admin_client, member, member_cli
     edit_member(admin_client, member, phone=member.phone, smsGatewayDomain="", name="Maya")
 
     assert member_client.get("/me").status_code == 200
+
+
+def test_edit_clears_sign_in_limits(admin_client, member, clock):
+    receive_codes(member, clock, 5)
+    assert post_code(member.phone).status_code == 429
+
+    edit_member(admin_client, member)
+
+    assert post_code(member.phone).status_code == 204
 
 
 def test_reactivation_does_not_restore_tokens(admin_client, member, member_client):
