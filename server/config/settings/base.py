@@ -74,6 +74,7 @@ LOGGING: dict[str, Any] = {
         "django": {"level": "WARNING"},
         "django.request": {"level": "ERROR"},
         "uvicorn": {"level": "INFO", "propagate": True},
+        "uvicorn.access": {"propagate": False},
     },
 }
 
