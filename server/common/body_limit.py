@@ -21,7 +21,9 @@ def get_declared_size(scope: HTTPScope) -> int:
 async def send_too_large_response(send: ASGISendCallable) -> None:
     body = build_generic_response(413).content
     headers = [(b"content-type", b"application/json"), (b"content-length", b"%d" % len(body))]
-    await send({"type": "http.response.start", "status": 413, "headers": headers, "trailers": False})
+    await send(
+        {"type": "http.response.start", "status": 413, "headers": headers, "trailers": False}
+    )
     await send({"type": "http.response.body", "body": body, "more_body": False})
 
 
