@@ -2,12 +2,14 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from datetime import datetime
 from operator import itemgetter
 from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg
-from django.db.models import Count, Q, QuerySet
+from django.db.models import Count, Q, QuerySet, TextField
+from django.db.models.functions import Cast
 
 from common.errors import NotFoundError
 from common.league_time import get_league_today
@@ -69,13 +71,14 @@ def build_round_details(
         for round in rounds
     }
     add_rsvps(details, viewer)
+    add_no_response_counts(details)
     add_attendance(details, viewer)
     add_groups(details, photo_base_url)
     return list(details.values())
 
 
 def add_rsvps(details: dict[UUID, dict[str, Any]], viewer: Member) -> None:
-    """Counts active members. A completed round keeps every RSVP and awaits no response."""
+    """Counts active members, and in a completed round also those deactivated since."""
     counts = (
         Rsvp.objects.filter(round__in=details)
         .values_list("round", "response", "member__status")
@@ -88,12 +91,19 @@ def add_rsvps(details: dict[UUID, dict[str, Any]], viewer: Member) -> None:
         if member_status == MemberStatus.ACTIVE or detail["status"] == RoundStatus.COMPLETED:
             detail["in_count" if response == RsvpResponse.IN else "out_count"] += count
 
+
+def add_no_response_counts(details: dict[UUID, dict[str, Any]]) -> None:
+    """A completed round awaits no response."""
+    incomplete = [
+        detail for detail in details.values() if detail["status"] != RoundStatus.COMPLETED
+    ]
+    if not incomplete:
+        return
     active_count = Member.objects.active().count()
-    for detail in details.values():
-        if detail["status"] != RoundStatus.COMPLETED:
-            response_count = detail["in_count"] + detail["out_count"]
-            # A deactivation can commit between the two counting queries.
-            detail["no_response_count"] = max(0, active_count - response_count)
+    for detail in incomplete:
+        response_count = detail["in_count"] + detail["out_count"]
+        # A deactivation can commit between the two counting queries.
+        detail["no_response_count"] = max(0, active_count - response_count)
 
 
 def add_attendance(details: dict[UUID, dict[str, Any]], viewer: Member) -> None:
@@ -109,14 +119,15 @@ def add_attendance(details: dict[UUID, dict[str, Any]], viewer: Member) -> None:
 def add_groups(details: dict[UUID, dict[str, Any]], photo_base_url: str) -> None:
     """Groups are ordered by number, and their members by name.
 
-    One row per member, with parallel arrays over their groups, keeps a page of rounds small.
+    The query returns one row per member, with parallel arrays over their groups. Ids and times
+    arrive as text and are parsed once per group; parsing every element doubles the query's cost.
     """
     members = (
         Member.objects.filter(group_memberships__round__in=details)
         .annotate(
-            round_ids=ArrayAgg("group_memberships__round"),
+            round_ids=ArrayAgg(Cast("group_memberships__round", TextField())),
             numbers=ArrayAgg("group_memberships__group__number"),
-            start_times=ArrayAgg("group_memberships__group__start_time"),
+            start_times=ArrayAgg(Cast("group_memberships__group__start_time", TextField())),
         )
         .order_by("name", "id")
     )
@@ -127,7 +138,12 @@ def add_groups(details: dict[UUID, dict[str, Any]], photo_base_url: str) -> None
             members_by_group[group].append(summary)
 
     for (round_id, number, start_time), summaries in members_by_group.items():
-        group_detail = {"number": number, "start_time": start_time, "members": summaries}
-        details[round_id]["groups"].append(group_detail)
+        details[UUID(round_id)]["groups"].append(
+            {
+                "number": number,
+                "start_time": datetime.fromisoformat(start_time) if start_time else None,
+                "members": summaries,
+            }
+        )
     for detail in details.values():
         detail["groups"].sort(key=itemgetter("number"))
