@@ -1,6 +1,7 @@
 from typing import Any
 
 from django.core.validators import DomainNameValidator
+from drf_spectacular.utils import extend_schema_serializer
 from rest_framework import serializers
 
 from common.validation import OptionalTextField
@@ -57,9 +58,13 @@ class RosterRowSerializer(serializers.Serializer):
 
 
 class RosterImportSerializer(serializers.Serializer):
+    rows = RosterRowSerializer(many=True)
+
+
+@extend_schema_serializer(component_name="RosterImport")
+class RosterImportInputSerializer(serializers.Serializer):
     # Trimming would shift the line numbers and drop a leading empty cell.
     roster_text = serializers.CharField(
-        write_only=True, trim_whitespace=False, error_messages={"blank": "Paste your roster first."}
+        trim_whitespace=False, error_messages={"blank": "Paste your roster first."}
     )
-    dry_run = serializers.BooleanField(write_only=True)
-    rows = RosterRowSerializer(many=True, read_only=True)
+    dry_run = serializers.BooleanField()

@@ -12,6 +12,7 @@ from roster.serializers import (
     AdminMemberCreateSerializer,
     AdminMemberSerializer,
     AdminMemberUpdateSerializer,
+    RosterImportInputSerializer,
     RosterImportSerializer,
 )
 from roster.services import add_member, update_member
@@ -37,7 +38,7 @@ class AdminMemberDetailView(AdminView):
 
 
 class RosterImportView(AdminView):
-    @extend_schema(request=RosterImportSerializer, responses=RosterImportSerializer)
+    @extend_schema(request=RosterImportInputSerializer, responses=RosterImportSerializer)
     def post(self, request: MemberRequest) -> Response:
-        rows = import_roster(**validate_input(RosterImportSerializer, request.data))
+        rows = import_roster(**validate_input(RosterImportInputSerializer, request.data))
         return Response(RosterImportSerializer({"rows": rows}).data)
