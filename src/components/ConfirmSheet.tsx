@@ -1,0 +1,41 @@
+import {View} from 'react-native';
+import {t} from '../utils/i18n';
+import {Button} from './Button';
+import {IllustratedMessage, type IllustratedMessageProps} from './EmptyState';
+import {Sheet} from './Sheet';
+
+interface ConfirmSheetProps extends IllustratedMessageProps {
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  /** Called on either answer, and before `onConfirm`. */
+  onClose: () => void;
+}
+
+export function ConfirmSheet({
+  confirmLabel,
+  cancelLabel = t('common.notNow'),
+  onConfirm,
+  onClose,
+  tone = 'warning',
+  ...messageProps
+}: ConfirmSheetProps) {
+  function confirmAction() {
+    onClose();
+    onConfirm();
+  }
+
+  return (
+    <Sheet onClose={onClose}>
+      <View className="mb-1.5">
+        <IllustratedMessage {...messageProps} tone={tone} size={64} />
+      </View>
+      <Button
+        label={confirmLabel}
+        variant={tone === 'danger' ? 'danger' : 'primary'}
+        onPress={confirmAction}
+      />
+      <Button label={cancelLabel} variant="tonal" onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,101 @@
+import type {ReactNode} from 'react';
+import {Pressable, View} from 'react-native';
+import type {ColorName} from '../constants/theme';
+import {getDisplayName} from '../utils/helpers/memberDisplay';
+import {AppText} from './AppText';
+import {Avatar, type AvatarMember} from './Avatar';
+import {Icon, type IconName} from './Icon';
+
+const ROW_CLASS = 'min-h-13 flex-row items-center gap-3 py-2.5';
+
+interface RowProps {
+  children: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+}
+
+/** A row of a RowCard. With `onPress` it is a button. */
+export function Row({children, onPress, hasChevron = true}: RowProps) {
+  if (!onPress) {
+    return <View className={ROW_CLASS}>{children}</View>;
+  }
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className={`${ROW_CLASS} active:opacity-60`}>
+      {children}
+      {hasChevron && <Icon name="chevronRight" size={16} color="secondary" />}
+    </Pressable>
+  );
+}
+
+interface MenuRowProps extends Omit<RowProps, 'children'> {
+  icon: IconName;
+  label: string;
+  color?: ColorName;
+  accessory?: ReactNode;
+}
+
+export function MenuRow({
+  icon,
+  label,
+  color,
+  accessory,
+  ...rowProps
+}: MenuRowProps) {
+  return (
+    <Row {...rowProps}>
+      <Icon name={icon} size={22} color={color} />
+      <AppText color={color} className="flex-1">
+        {label}
+      </AppText>
+      {accessory}
+    </Row>
+  );
+}
+
+interface MemberLabelProps {
+  member: AvatarMember;
+  /** Replaces the member's name. */
+  title?: string;
+  subtitle?: string;
+}
+
+/** The avatar, name and subtitle, to be laid out in a row. */
+export function MemberLabel({member, title, subtitle}: MemberLabelProps) {
+  return (
+    <>
+      <Avatar member={member} />
+      <View className="flex-1">
+        <AppText variant="strong" numberOfLines={2}>
+          {title ?? getDisplayName(member)}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="secondary" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+interface MemberRowProps extends MemberLabelProps, Omit<RowProps, 'children'> {
+  accessory?: ReactNode;
+}
+
+export function MemberRow({
+  member,
+  title,
+  subtitle,
+  accessory,
+  ...rowProps
+}: MemberRowProps) {
+  return (
+    <Row {...rowProps}>
+      <MemberLabel member={member} title={title} subtitle={subtitle} />
+      {accessory}
+    </Row>
+  );
+}

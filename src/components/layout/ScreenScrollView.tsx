@@ -1,0 +1,35 @@
+import type {ReactNode} from 'react';
+import {ScrollView, View, type ScrollViewProps} from 'react-native';
+import {useContentPadding} from './insets';
+import {useRefreshControl, type RefreshHandler} from './useRefreshControl';
+
+interface ScreenScrollViewProps {
+  onRefresh?: RefreshHandler;
+  /** Scrolls with the content, outside the gutters. */
+  banner?: ReactNode;
+  onScroll?: ScrollViewProps['onScroll'];
+  children: ReactNode;
+}
+
+export function ScreenScrollView({
+  onRefresh,
+  banner,
+  onScroll,
+  children,
+}: ScreenScrollViewProps) {
+  const padding = useContentPadding();
+  return (
+    <ScrollView
+      refreshControl={useRefreshControl(onRefresh)}
+      onScroll={onScroll}
+      scrollEventThrottle={16}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerClassName="grow">
+      {banner}
+      <View className="grow gap-3 px-5" style={padding}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,3 @@
+export function usePendingReferralCount(): number {
+  return 0;
+}

@@ -1,0 +1,24 @@
+// Hermes has no Intl.PluralRules, which i18next needs for `count`.
+import 'intl-pluralrules';
+import i18next from 'i18next';
+import base from '../../translations/en.json';
+import adminRoster from '../../translations/adminRoster.json';
+import adminPairings from '../../translations/adminPairings.json';
+import networking from '../../translations/networking.json';
+
+const en = {...base, ...adminRoster, ...adminPairings, ...networking};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof en};
+  }
+}
+
+i18next.init({
+  lng: 'en',
+  resources: {en: {translation: en}},
+  initAsync: false,
+  interpolation: {escapeValue: false},
+});
+
+export const t = i18next.t;
