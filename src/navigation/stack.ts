@@ -1,0 +1,6 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {StackParamList} from './types';
+
+export const Stack = createNativeStackNavigator<StackParamList>();
+
+export const STACK_OPTIONS = {headerShown: false};

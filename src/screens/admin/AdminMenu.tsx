@@ -1,0 +1,3 @@
+export function AdminMenu() {
+  return null;
+}

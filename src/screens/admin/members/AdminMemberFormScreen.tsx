@@ -1,0 +1,3 @@
+export function AdminMemberFormScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AdminRoundFormScreen() {
+  return null;
+}

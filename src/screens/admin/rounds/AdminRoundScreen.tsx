@@ -1,0 +1,3 @@
+export function AdminRoundScreen() {
+  return null;
+}

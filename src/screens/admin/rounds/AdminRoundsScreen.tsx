@@ -1,0 +1,3 @@
+export function AdminRoundsScreen() {
+  return null;
+}
