@@ -1,5 +1,21 @@
-import {queryOptions, useQuery} from '@tanstack/react-query';
-import {fetchRoundRsvps} from '../../services/adminRoundService';
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import type {Loadable} from '../../components/QueryContent';
+import {
+  cancelRound,
+  createRound,
+  createRoundSeries,
+  fetchRoundRsvps,
+  saveMemberRsvp,
+  updateRound,
+} from '../../services/adminRoundService';
+import type {Round, RsvpResponse, Schemas} from '../../services/types';
+import {invalidateResources} from './resources';
+import {storeRound, usePastRounds, useUpcomingRounds} from './useRounds';
 
 function getRsvpsQueryOptions(roundId: string) {
   return queryOptions({
@@ -11,4 +27,68 @@ function getRsvpsQueryOptions(roundId: string) {
 /** Every active member, sorted by name, with their response to the round. */
 export function useRoundRsvps(roundId: string) {
   return useQuery(getRsvpsQueryOptions(roundId));
+}
+
+/** The uncancelled round with the latest tee time, or null if the league has none. */
+export function useLatestRound(): Loadable<Round | null> {
+  const upcomingQuery = useUpcomingRounds();
+  const pastQuery = usePastRounds();
+  const latestRound = [...(upcomingQuery.data ?? [])]
+    .reverse()
+    .concat(pastQuery.data ?? [])
+    .find(round => round.status !== 'cancelled');
+  const isLoaded = upcomingQuery.data && pastQuery.data;
+  return {
+    data: latestRound ?? (isLoaded ? null : undefined),
+    error: upcomingQuery.error ?? pastQuery.error,
+    refetch: () => Promise.all([upcomingQuery.refetch(), pastQuery.refetch()]),
+  };
+}
+
+/** A `weekCount` of 1 creates a single round. */
+export function useCreateRounds() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async ({
+      weekCount,
+      ...fields
+    }: Schemas['RoundSeriesRequest']) =>
+      weekCount === 1
+        ? [await createRound(fields)]
+        : createRoundSeries({...fields, weekCount}),
+    onSuccess: () => invalidateResources(queryClient, ['rounds']),
+  });
+}
+
+export function useUpdateRound(roundId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (changes: Schemas['PatchedRoundInputRequest']) =>
+      updateRound(roundId, changes),
+    onSuccess: round => storeRound(queryClient, round),
+  });
+}
+
+export function useCancelRound(roundId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => cancelRound(roundId),
+    onSuccess: round => storeRound(queryClient, round),
+  });
+}
+
+export function useSetMemberRsvp(roundId: string, memberId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (response: RsvpResponse) =>
+      saveMemberRsvp(roundId, memberId, response),
+    onSuccess(round, response) {
+      queryClient.setQueryData(getRsvpsQueryOptions(roundId).queryKey, rsvps =>
+        rsvps?.map(rsvp =>
+          rsvp.member.id === memberId ? {...rsvp, response} : rsvp,
+        ),
+      );
+      return storeRound(queryClient, round);
+    },
+  });
 }

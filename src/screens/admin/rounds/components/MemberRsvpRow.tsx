@@ -1,0 +1,38 @@
+import {Badge} from '../../../../components/Badge';
+import {MemberRow} from '../../../../components/Row';
+import type {Round, Schemas} from '../../../../services/types';
+import {describeCompany} from '../../../../utils/helpers/memberDisplay';
+import {findMemberGroup} from '../../../../utils/helpers/rounds';
+import {t} from '../../../../utils/i18n';
+
+const RESPONSE_TONES = {in: 'success', out: 'danger', none: 'neutral'} as const;
+
+interface MemberRsvpRowProps {
+  round: Round;
+  rsvp: Schemas['MemberRsvp'];
+  onPress: () => void;
+}
+
+export function MemberRsvpRow({round, rsvp, onPress}: MemberRsvpRowProps) {
+  const {member} = rsvp;
+  const response = rsvp.response ?? 'none';
+  const group = findMemberGroup(round, member.id);
+  return (
+    <MemberRow
+      member={member}
+      subtitle={
+        group
+          ? t('groups.number', {number: group.number})
+          : describeCompany(member)
+      }
+      accessory={
+        <Badge
+          label={t(`rsvp.counts.${response}`)}
+          tone={RESPONSE_TONES[response]}
+        />
+      }
+      hasChevron={false}
+      onPress={round.status === 'cancelled' ? undefined : onPress}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import {useState} from 'react';
+import {useController, type Control} from 'react-hook-form';
+import {Pressable, View} from 'react-native';
+import {AppText} from '../../../../components/AppText';
+import {PickerField} from '../../../../components/fields/PickerField';
+import {Sheet} from '../../../../components/Sheet';
+import {formatDay, getLeagueDate} from '../../../../utils/helpers/leagueTime';
+import {getSeriesEndDate} from '../../../../utils/helpers/roundSchedule';
+import {useLeagueClock} from '../../../../utils/hooks/useLeague';
+import {t} from '../../../../utils/i18n';
+import {
+  MAX_WEEK_COUNT,
+  type RoundFormValues,
+} from '../../../../utils/validation/roundSchema';
+
+const WEEK_COUNTS = Array.from(
+  {length: MAX_WEEK_COUNT},
+  (_, index) => index + 1,
+);
+
+interface RepeatFieldProps {
+  control: Control<RoundFormValues>;
+  teeTime: string;
+}
+
+export function RepeatField({control, teeTime}: RepeatFieldProps) {
+  const {field, fieldState} = useController({control, name: 'weekCount'});
+  const [isOpen, setIsOpen] = useState(false);
+  const clock = useLeagueClock();
+  const firstDate = getLeagueDate(teeTime, clock.timeZone);
+
+  function describeEnd(weekCount: number): string | undefined {
+    const day = formatDay(getSeriesEndDate(firstDate, weekCount), clock);
+    return weekCount > 1 ? t('roundForm.lastRound', {day}) : undefined;
+  }
+
+  function selectWeekCount(weekCount: number) {
+    field.onChange(weekCount);
+    setIsOpen(false);
+  }
+
+  function renderOption(weekCount: number) {
+    const isChecked = weekCount === field.value;
+    return (
+      <Pressable
+        key={weekCount}
+        role="radio"
+        aria-checked={isChecked}
+        onPress={() => selectWeekCount(weekCount)}
+        className={`min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-3 rounded-field px-3 py-2 active:opacity-60 ${isChecked ? 'bg-muted' : 'bg-transparent'}`}>
+        <AppText variant={isChecked ? 'strong' : 'body'} className="max-w-full">
+          {t('roundForm.repeatOption', {count: weekCount})}
+        </AppText>
+        <AppText variant="caption" color="secondary">
+          {describeEnd(weekCount)}
+        </AppText>
+      </Pressable>
+    );
+  }
+
+  return (
+    <>
+      <PickerField
+        label={t('roundForm.repeat')}
+        valueText={t('roundForm.repeatOption', {count: field.value})}
+        hint={describeEnd(field.value)}
+        error={fieldState.error?.message}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={t('roundForm.repeat')} onClose={() => setIsOpen(false)}>
+          <View role="radiogroup" aria-label={t('roundForm.repeat')}>
+            {WEEK_COUNTS.map(renderOption)}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}
