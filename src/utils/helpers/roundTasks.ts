@@ -1,7 +1,7 @@
 import type {Round} from '../../services/types';
 import {getRsvpState, isUnplayed} from './rounds';
 
-export function hasTeeTimePassed(round: Round, now: Date): boolean {
+function hasTeeTimePassed(round: Round, now: Date): boolean {
   return Date.parse(round.teeTime) <= now.getTime();
 }
 
@@ -13,6 +13,10 @@ export function isPairingDue(round: Round, now: Date): boolean {
     getRsvpState(round, now) === 'closed' &&
     !hasTeeTimePassed(round, now)
   );
+}
+
+export function acceptsAttendance(round: Round, now: Date): boolean {
+  return round.status !== 'cancelled' && hasTeeTimePassed(round, now);
 }
 
 export function isAttendanceDue(round: Round, now: Date): boolean {
@@ -30,9 +34,7 @@ export function listStartedRounds(
     [...upcomingRounds, ...pastRounds].map(round => [round.id, round]),
   );
   return [...roundsById.values()]
-    .filter(
-      round => round.status !== 'cancelled' && hasTeeTimePassed(round, now),
-    )
+    .filter(round => acceptsAttendance(round, now))
     .sort(
       (first, second) => Date.parse(second.teeTime) - Date.parse(first.teeTime),
     );
