@@ -1,13 +1,14 @@
 from typing import Any
 
+import django
 from channels.routing import ProtocolTypeRouter, URLRouter
-from django.core.asgi import get_asgi_application
 from django.urls import path, re_path
 
 # This loads the apps, so it precedes the imports that need models.
-django_application = get_asgi_application()
+django.setup(set_prefix=False)
 
 from common.body_limit import BodyLimitMiddleware  # noqa: E402
+from common.request_parsing import StrictASGIHandler  # noqa: E402
 from common.socket_security import SecureSocketMiddleware, deny_socket  # noqa: E402
 from members.services import MAX_PHOTO_BYTE_COUNT  # noqa: E402
 from notifications.consumers import EventConsumer  # noqa: E402
@@ -16,7 +17,7 @@ MAX_BODY_BYTE_COUNT = 1024 * 1024
 MULTIPART_OVERHEAD_BYTE_COUNT = 64 * 1024
 
 http_application = BodyLimitMiddleware(
-    django_application,
+    StrictASGIHandler(),
     max_size=MAX_BODY_BYTE_COUNT,
     max_size_by_route={("POST", "/me/photo"): MAX_PHOTO_BYTE_COUNT + MULTIPART_OVERHEAD_BYTE_COUNT},
 )

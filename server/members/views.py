@@ -1,15 +1,12 @@
-from collections.abc import Mapping
-from typing import IO, Any
-
 from django.core.files.storage import default_storage
 from django.http import Http404, HttpRequest, HttpResponse
 from django.views import View
 from drf_spectacular.utils import extend_schema
-from rest_framework.parsers import MultiPartParser
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from common.exception_handler import build_generic_response
+from common.request_parsing import Utf8MultiPartParser
 from common.validation import validate_input
 from members.models import Member
 from members.permissions import MemberRequest
@@ -18,18 +15,6 @@ from members.services import remove_photo, set_photo, update_profile
 
 # A file name is never reused. `private` keeps a removed photo out of shared caches.
 PHOTO_CACHE_CONTROL = "private, max-age=31536000, immutable"
-
-
-class Utf8MultiPartParser(MultiPartParser):
-    """Ignores the request's `charset`: Django accepts codecs such as idna, which then raise."""
-
-    def parse(
-        self,
-        stream: IO[Any],
-        media_type: str | None = None,
-        parser_context: Mapping[str, Any] | None = None,
-    ) -> Any:
-        return super().parse(stream, media_type, {**(parser_context or {}), "encoding": "utf-8"})
 
 
 def build_profile_response(request: MemberRequest, member: Member) -> Response:
