@@ -1,13 +1,14 @@
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
+from rest_framework import serializers
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from common.pagination import KeysetPagination
 from common.validation import validate_input
 from members.permissions import MemberRequest
 from referrals.models import Referral, ReferralStatus
-from referrals.pagination import ReferralPagination
 from referrals.selectors import list_referrals
 from referrals.serializers import (
     ReferralCreateSerializer,
@@ -17,6 +18,15 @@ from referrals.serializers import (
     ReferralUpdateSerializer,
 )
 from referrals.services import answer_referral, delete_referral, save_referral, update_referral
+
+
+class ReferralPagination(KeysetPagination):
+    key_fields = {
+        "referred_on": serializers.DateField(),
+        "created_at": serializers.DateTimeField(),
+        "id": serializers.UUIDField(),
+    }
+    page_size = 20
 
 
 def build_referral_response(
@@ -34,7 +44,7 @@ class ReferralListView(APIView):
     def get(self, request: MemberRequest) -> Response:
         query = validate_input(ReferralQuerySerializer, request.query_params)
         referrals = list_referrals(member=request.user, direction=query["direction"])
-        results, next_url = ReferralPagination().paginate_referrals(
+        results, next_url = ReferralPagination().get_page(
             referrals.select_related("giver", "receiver"), request
         )
         page = {

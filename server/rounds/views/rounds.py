@@ -1,12 +1,13 @@
 from uuid import UUID
 
 from drf_spectacular.utils import OpenApiParameter, extend_schema
+from rest_framework import serializers
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from common.pagination import KeysetPagination
 from common.validation import validate_input
 from members.permissions import AdminView, MemberRequest
-from rounds.pagination import PastRoundsPagination
 from rounds.selectors.rounds import get_round, select_past_rounds, select_upcoming_rounds
 from rounds.serializers.rounds import (
     RoundInputSerializer,
@@ -18,6 +19,11 @@ from rounds.services.scheduling import cancel_round, create_rounds, update_round
 from rounds.views.responses import build_round_response, serialize_rounds
 
 
+class PastRoundsPagination(KeysetPagination):
+    key_fields = {"tee_time": serializers.DateTimeField(), "id": serializers.UUIDField()}
+    page_size = 10
+
+
 class UpcomingRoundsView(APIView):
     @extend_schema(responses=RoundSerializer(many=True))
     def get(self, request: MemberRequest) -> Response:
@@ -27,11 +33,8 @@ class UpcomingRoundsView(APIView):
 class PastRoundsView(APIView):
     @extend_schema(parameters=[OpenApiParameter("cursor", str)], responses=RoundPageSerializer)
     def get(self, request: MemberRequest) -> Response:
-        pagination = PastRoundsPagination()
-        rounds = pagination.paginate_queryset(select_past_rounds(), request) or []
-        return Response(
-            {"results": serialize_rounds(request, rounds), "next": pagination.get_next_link()}
-        )
+        rounds, next_url = PastRoundsPagination().get_page(select_past_rounds(), request)
+        return Response({"results": serialize_rounds(request, rounds), "next": next_url})
 
 
 class RoundView(APIView):

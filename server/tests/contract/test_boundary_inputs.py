@@ -4,6 +4,7 @@ from base64 import b64encode
 from dataclasses import replace
 from itertools import product
 from urllib.parse import quote, urlencode
+from uuid import UUID
 
 import pytest
 from django.test.client import MULTIPART_CONTENT
@@ -57,7 +58,9 @@ CURSOR_QUERIES = [
     "p=text",
     "p=0001-01-01T00:00:00%2B23:59",
     "p=9999-12-31T23:59:59-23:59&r=1",
-    "p=0001-01-01 0001-01-01T00:00:00%2B23:59 00000000-0000-0000-0000-000000000001",
+    f"p=0001-01-01|0001-01-01T00:00:00%2B23:59|{UUID(int=1)}",
+    f"p=9999-12-31T23:59:59-23:59|{UUID(int=1)}",
+    f"p=9999-12-31T23:59:59Z|{UUID(int=1)}",
     "o=-1",
     f"o={10**30}",
     "r=1",

@@ -94,8 +94,8 @@ def test_delete_between_pages_skips_no_referral(member, member_client, receiver)
         "é",
         "abcd",
         encode_cursor("2027-01-01"),
-        encode_cursor("2027-01-01 2027-01-01T00:00:00Z \0"),
-        encode_cursor(f"2027-01-01 0001-01-01T00:00:00+23:00 {uuid4()}"),
+        encode_cursor("2027-01-01|2027-01-01T00:00:00Z|\0"),
+        encode_cursor(f"2027-01-01|0001-01-01T00:00:00+23:00|{uuid4()}"),
     ],
 )
 def test_malformed_cursor_returns_404(member_client, cursor):

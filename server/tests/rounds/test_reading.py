@@ -1,6 +1,6 @@
 from base64 import b64encode
 from datetime import timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 from django.utils import timezone
@@ -49,6 +49,19 @@ def test_past_rounds_are_paged_by_ten_latest_first(member_client):
     assert [round["id"] for round in first_page["results"]] == list_ids(rounds[:10])
     assert [round["id"] for round in last_page["results"]] == list_ids(rounds[10:])
     assert last_page["next"] is None
+
+
+@pytest.mark.parametrize("tied_count", [10, 12])
+def test_tied_round_added_between_pages_repeats_no_round(member_client, tied_count):
+    tee_time = timezone.now() - timedelta(weeks=1)
+    rounds = [RoundFactory(tee_time=tee_time, id=UUID(int=n)) for n in range(tied_count, 0, -1)]
+    rounds.append(RoundFactory(tee_time=tee_time - timedelta(weeks=1)))
+    next_url = member_client.get("/rounds/past").json()["next"]
+    RoundFactory(tee_time=tee_time, id=UUID(int=100))
+
+    last_page = member_client.get(next_url).json()
+
+    assert [round["id"] for round in last_page["results"]] == list_ids(rounds[10:])
 
 
 @pytest.mark.parametrize(
