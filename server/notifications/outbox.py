@@ -1,12 +1,14 @@
 """The interface through which other apps notify members."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from contextvars import ContextVar
 from dataclasses import asdict, dataclass
 from datetime import datetime
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import CharField
+from django.db.models.functions import Cast
 
 from members.models import Member
 from notifications.models import (
@@ -70,11 +72,11 @@ def queue_notifications(
     transaction.on_commit(dispatch_committed_notifications)
 
 
-def drop_pending_notifications(
-    *, kind: NotificationKind, round_id: UUID, member_ids: Iterable[UUID] | None = None
-) -> None:
-    """Drops the undelivered rows of `kind` for `round_id`, of `member_ids` or of every member."""
-    notifications = Notification.objects.pending().filter(kind=kind, round_id=round_id)
-    if member_ids is not None:
-        notifications = notifications.filter(member_id__in=member_ids)
-    notifications.update(status=NotificationStatus.DROPPED)
+def drop_pending_notifications(**lookups: object) -> None:
+    """Drops the undelivered rows that match `lookups`.
+
+    Each gives up its deduplication key, so that the member is notified if its cause returns.
+    """
+    Notification.objects.pending().filter(**lookups).update(
+        status=NotificationStatus.DROPPED, deduplication_key=Cast("id", CharField())
+    )

@@ -9,7 +9,7 @@ from common.events import publish_change
 from common.league_time import get_league_today
 from members.models import Member
 from notifications.models import NotificationKind
-from notifications.outbox import Message, queue_notifications
+from notifications.outbox import Message, drop_pending_notifications, queue_notifications
 from referrals.models import Referral, ReferralStatus
 
 
@@ -48,6 +48,7 @@ def update_referral(*, giver: Member, referral_id: UUID, fields: dict[str, Any])
         setattr(referral, field, value)
     if referral.receiver_id != previous_receiver_id:
         validate_receiver(giver=giver, receiver_id=referral.receiver_id)
+        drop_notification(referral, receiver_id=previous_receiver_id)
         notify_receiver(referral)
         publish_change("referrals", member_ids=[previous_receiver_id])
     referral.save()
@@ -59,6 +60,7 @@ def update_referral(*, giver: Member, referral_id: UUID, fields: dict[str, Any])
 def delete_referral(*, giver: Member, referral_id: UUID) -> None:
     referral = lock_referral(id=referral_id, giver=giver)
     require_pending(referral)
+    drop_notification(referral, receiver_id=referral.receiver_id)
     referral.delete()
     publish_referral_change(referral)
 
@@ -107,13 +109,23 @@ def validate_receiver(*, giver: Member, receiver_id: UUID) -> None:
         )
 
 
+def get_deduplication_key(referral: Referral) -> str:
+    return f"referral:{referral.id}"
+
+
 def notify_receiver(referral: Referral) -> None:
     """The message omits the referral's text, since it can appear on a lock screen."""
     body = f"{referral.giver.name or 'A member'} sent you a referral."
     queue_notifications(
         [Message(member_id=referral.receiver_id, title="New referral", body=body)],
         kind=NotificationKind.REFERRAL_RECEIVED,
-        deduplication_key=f"referral:{referral.id}",
+        deduplication_key=get_deduplication_key(referral),
+    )
+
+
+def drop_notification(referral: Referral, *, receiver_id: UUID) -> None:
+    drop_pending_notifications(
+        member_id=receiver_id, deduplication_key=get_deduplication_key(referral)
     )
 
 

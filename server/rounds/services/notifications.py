@@ -115,6 +115,8 @@ def notify_round_changed(round: Round, *, previous_description: str) -> None:
 
 
 def notify_round_cancelled(round: Round) -> None:
+    # An earlier notification that is being retried must not arrive after this one.
+    drop_pending_notifications(round_id=round.id)
     bodies = dict.fromkeys(list_player_ids(round), f"{describe_round(round)} is cancelled.")
     queue_round_notifications(round, NotificationKind.ROUND_CANCELLED, bodies, event_key="once")
 
@@ -145,7 +147,5 @@ def notify_rsvp_due(round: Round) -> None:
     )
 
 
-def drop_reminders(round: Round, *, member_ids: Iterable[UUID] | None = None) -> None:
-    drop_pending_notifications(
-        kind=NotificationKind.RSVP_REMINDER, round_id=round.id, member_ids=member_ids
-    )
+def drop_reminders(round: Round, **lookups: object) -> None:
+    drop_pending_notifications(kind=NotificationKind.RSVP_REMINDER, round_id=round.id, **lookups)

@@ -29,7 +29,7 @@ def set_rsvp(*, round_id: UUID, member_id: UUID, response: str, enforce_deadline
     )
     if response == RsvpResponse.OUT:
         remove_from_group(round, member)
-    drop_reminders(round, member_ids=[member.id])
+    drop_reminders(round, member=member)
     publish_change("rounds")
     return round
 

@@ -114,7 +114,6 @@ def cancel_round(*, round_id: UUID) -> Round:
     if round.status != RoundStatus.CANCELLED:
         round.status = RoundStatus.CANCELLED
         round.save(update_fields=["status"])
-        drop_reminders(round)
         notify_round_cancelled(round)
         publish_change("rounds")
     return round

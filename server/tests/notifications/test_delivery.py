@@ -103,7 +103,7 @@ def test_dropped_push_gets_no_text(pushed_notification, run_worker, mailoutbox):
 def test_drop_for_one_member_keeps_other_rows(member, admin):
     queue_for(member, admin)
 
-    drop_pending_notifications(kind=KIND, round_id=ROUND_ID, member_ids=[member.id])
+    drop_pending_notifications(kind=KIND, round_id=ROUND_ID, member=member)
 
     assert (get_status(member), get_status(admin)) == ("dropped", "pending")
 

@@ -115,6 +115,16 @@ def test_deadline_moved_after_reminder_gets_new_reminder(admin_client, round, ru
     assert run_beat("2027-05-13 18:00") == 2
 
 
+def test_restored_deadline_replaces_its_dropped_reminder(admin_client, member, round, run_beat):
+    run_beat("2027-05-11 18:00")
+    patch_round(admin_client, round, rsvpDeadline=parse_league_time("2027-05-14 18:00"))
+    patch_round(admin_client, round, rsvpDeadline=round.rsvp_deadline)
+
+    run_beat("2027-05-11 18:01")
+
+    assert member.notifications.pending().count() == 1
+
+
 def test_rsvp_drops_only_own_pending_reminder(admin, member, member_client, round, run_beat):
     run_beat("2027-05-11 18:00")
 

@@ -190,6 +190,15 @@ def test_cancelling_notifies_members_who_are_in(admin_client, round, players):
     assert list_recipients("round_cancelled") == players[:2]
 
 
+def test_cancelling_drops_undelivered_notifications(admin_client, round, member):
+    create_rsvps(round, [member])
+    patch_round(admin_client, round, courseName="Eagle Ridge")
+
+    cancel_round(admin_client, round)
+
+    assert member.notifications.pending().get().kind == "round_cancelled"
+
+
 def test_cancelling_twice_succeeds(admin_client):
     assert cancel_round(admin_client, RoundFactory(status="cancelled")).status_code == 200
 
