@@ -45,6 +45,14 @@ function SessionRoot() {
   );
 }
 
+/** A cached reply may be what crashed a screen, and would crash it again. */
+function discardCachedReplies() {
+  const {isConnected} = useConnectivityStore.getState();
+  if (isConnected) {
+    useSessionStore.getState().session?.queryClient.clear();
+  }
+}
+
 interface AppProps {
   apiUrl: string;
   deviceServices: DeviceServices;
@@ -71,7 +79,9 @@ export default function App({apiUrl, deviceServices}: AppProps) {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <DeviceContext value={deviceServices}>
-              <ErrorBoundary FallbackComponent={ErrorFallback}>
+              <ErrorBoundary
+                FallbackComponent={ErrorFallback}
+                onReset={discardCachedReplies}>
                 {isRestored && <SessionRoot />}
               </ErrorBoundary>
               <ToastHost />

@@ -54,3 +54,9 @@ export async function typeText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTime(10);
 }
+
+/** A sheet renders after its screen, so its button is the last one with `name`. */
+export async function pressSheetButton(name: string | RegExp) {
+  fireEvent.press(screen.getAllByRole('button', {name}).at(-1)!);
+  await advanceTime(10);
+}

@@ -56,8 +56,8 @@ interface Fixtures {
   league: League;
   /** Opens the app on a new phone, at the sign-in screen. */
   openApp: () => Promise<Page>;
-  /** Opens the app on a new phone and signs `account` in. */
-  signIn: (account: Account) => Promise<Page>;
+  /** Signs `account` in on `page`, by default on a new phone. */
+  signIn: (account: Account, page?: Page) => Promise<Page>;
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -98,8 +98,8 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   async signIn({openApp, league}, provide) {
-    await provide(async account => {
-      const page = await openApp();
+    await provide(async (account, openedPage) => {
+      const page = openedPage ?? (await openApp());
       await requestCode(page, account.phone);
       await enterCode(page, league, account);
       return page;
