@@ -1,0 +1,59 @@
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {TextField} from '../../../components/fields/TextField';
+import {formatTypedDollars} from '../../../utils/helpers/dollars';
+import {t} from '../../../utils/i18n';
+import {
+  DESCRIPTION_MAX_LENGTH,
+  NOTE_MAX_LENGTH,
+} from '../../../utils/validation/referralSchema';
+import type {ReferralFormControl} from '../useReferralForm';
+import {ReferralDateField} from './ReferralDateField';
+
+// Two columns, which stack on a narrow phone.
+const COLUMN_CLASS = 'grow basis-[150px]';
+
+export function ReferralDetailFields({
+  control,
+}: {
+  control: ReferralFormControl;
+}) {
+  return (
+    <>
+      <TextField
+        control={control}
+        name="contactDescription"
+        label={t('referralForm.description')}
+        placeholder={t('referralForm.descriptionPlaceholder')}
+        characterLimit={DESCRIPTION_MAX_LENGTH}
+        multiline
+      />
+      <TextField
+        control={control}
+        name="note"
+        label={t('referralForm.note')}
+        placeholder={t('referralForm.notePlaceholder')}
+        characterLimit={NOTE_MAX_LENGTH}
+        isOptional
+        multiline
+      />
+      <View className="flex-row flex-wrap gap-x-3 gap-y-3.5">
+        <TextField
+          control={control}
+          name="estValueUsd"
+          label={t('referralForm.value')}
+          prefix={
+            <AppText aria-hidden color="secondary">
+              {t('referralForm.currencySymbol')}
+            </AppText>
+          }
+          formatText={formatTypedDollars}
+          inputMode="numeric"
+          enterKeyHint="done"
+          className={COLUMN_CLASS}
+        />
+        <ReferralDateField control={control} className={COLUMN_CLASS} />
+      </View>
+    </>
+  );
+}
