@@ -28,7 +28,11 @@ export function withGroups(round: Round, groups: MemberSummary[][]): Round {
     ...round,
     status: 'pairings_posted',
     pairingsVersion: round.pairingsVersion + 1,
-    groups: groups.map((members, index) => ({number: index + 1, startTime: null, members})),
+    groups: groups.map((members, index) => ({
+      number: index + 1,
+      startTime: null,
+      members,
+    })),
   };
 }
 
@@ -43,7 +47,9 @@ export async function publishRoundsChange(): Promise<void> {
 }
 
 export async function openAdminMenu(rounds: Round[]): Promise<FakeDevice> {
-  const device = await launchSignedIn(serveLeague({profile: buildProfile({isAdmin: true}), rounds}));
+  const device = await launchSignedIn(
+    serveLeague({profile: buildProfile({isAdmin: true}), rounds}),
+  );
   await pressControl('Open your profile');
   return device;
 }

@@ -29,7 +29,7 @@ export function DraftSummary({
   const hasManualGroups = groups.length > 0 && !isSuggested;
   return (
     <Card className="flex-row flex-wrap items-center gap-2 py-3 pr-3">
-      <View className="max-w-full grow">
+      <View className="max-w-full grow-[99]">
         <AppText variant="strong">
           {t('pairings.assignedCount', {
             count: groups.flat().length,
@@ -49,6 +49,7 @@ export function DraftSummary({
         icon="magic"
         variant="info"
         size="small"
+        className="grow"
         isLoading={isSuggesting}
         onPress={hasManualGroups ? () => setIsConfirming(true) : onSuggest}
       />

@@ -7,29 +7,26 @@ import {
 } from '../../../../components/RoundSummary';
 import type {Round} from '../../../../services/types';
 import {usePairingDraftStore} from '../../../../store/pairingDraftStore';
+import {getRsvpState} from '../../../../utils/helpers/rounds';
 import {isPairingDue} from '../../../../utils/helpers/roundTasks';
 import {countAssignedPlayers} from '../../../../utils/helpers/teeSheet';
 import {useLeagueClock} from '../../../../utils/hooks/useLeague';
 import {t} from '../../../../utils/i18n';
 
-function getBadge(
-  round: Round,
-  hasDraft: boolean,
-  now: Date,
-): BadgeProps | undefined {
+function getBadge(round: Round, hasDraft: boolean, now: Date): BadgeProps {
   if (hasDraft) {
     return {label: t('pairings.states.draft'), tone: 'info'};
   }
   if (isPairingDue(round, now)) {
     return {label: t('pairings.states.due'), tone: 'warning'};
   }
-  return round.status === 'pairings_posted'
-    ? getRoundStatusBadge(round)
-    : undefined;
+  return round.status === 'scheduled' && getRsvpState(round, now) === 'open'
+    ? {label: t('pairings.states.open')}
+    : getRoundStatusBadge(round);
 }
 
 function describePlayers(round: Round): string {
-  const inCount = t('rsvp.inCount', {count: round.inCount});
+  const inCount = t('pairings.inCount', {count: round.inCount});
   const count = round.inCount - countAssignedPlayers(round);
   return round.status === 'pairings_posted' && count > 0
     ? `${inCount} · ${t('pairings.unassignedCount', {count})}`

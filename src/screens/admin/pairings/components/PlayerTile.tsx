@@ -1,4 +1,4 @@
-import {Pressable, View} from 'react-native';
+import {Pressable, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../../components/AppText';
 import {Avatar} from '../../../../components/Avatar';
 import type {MemberSummary} from '../../../../services/types';
@@ -6,6 +6,9 @@ import {
   getDisplayName,
   getIndustryLabel,
 } from '../../../../utils/helpers/memberDisplay';
+
+// On a narrower phone, two tiles with avatars leave too little width for a name.
+const MIN_AVATAR_WINDOW_WIDTH = 360;
 
 const VARIANTS = {
   tile: {className: 'grow rounded-field', backgroundClass: 'bg-muted'},
@@ -30,6 +33,7 @@ export function PlayerTile({
   onPress,
 }: PlayerTileProps) {
   const {className, backgroundClass} = VARIANTS[variant];
+  const hasAvatar = useWindowDimensions().width >= MIN_AVATAR_WINDOW_WIDTH;
   const name = getDisplayName(player);
   const industry = getIndustryLabel(player.industry);
   return (
@@ -39,8 +43,8 @@ export function PlayerTile({
       aria-selected={isSelected}
       onPress={() => onPress(player)}
       className={`min-h-11 flex-row items-center gap-2 p-1.5 active:opacity-70 ${className} ${isSelected ? 'bg-inverse' : backgroundClass}`}>
-      <Avatar member={player} size={32} />
-      <View className="shrink">
+      {hasAvatar && <Avatar member={player} size={32} />}
+      <View className={hasAvatar ? 'shrink' : 'shrink pl-2'}>
         <AppText
           variant="label"
           color={isSelected ? 'on-inverse' : 'foreground'}

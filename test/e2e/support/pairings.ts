@@ -1,0 +1,39 @@
+import type {Page} from '@playwright/test';
+import {getButton} from './fixtures';
+
+export const PLAYER_NAMES = [
+  'Andre Walker',
+  'Beth Lindgren',
+  'Elena Ruiz',
+  'Grace Liu',
+  'Henry Adams',
+  'Sam Okafor',
+];
+
+/** From a tab, opens the Admin menu's list of rounds for pairings or attendance. */
+export async function openRoundList(
+  page: Page,
+  row: 'Pairings' | 'Attendance',
+) {
+  await getButton(page, 'Open your profile').click();
+  await getButton(page, new RegExp(`^${row}`)).click();
+}
+
+export function getPlayer(page: Page, name: string) {
+  return getButton(page, new RegExp(`^${name}, `));
+}
+
+/** Starts group `groupNumber` with the first of `names`, then adds the others. */
+export async function buildGroup(
+  page: Page,
+  groupNumber: number,
+  names: string[],
+) {
+  for (const [index, name] of names.entries()) {
+    await getPlayer(page, name).click();
+    await getButton(
+      page,
+      index === 0 ? 'New group' : `Place here, group ${groupNumber}`,
+    ).click();
+  }
+}
