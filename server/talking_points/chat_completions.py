@@ -19,8 +19,6 @@ from talking_points.generator import (
 )
 from talking_points.reply_parsing import parse_bullets
 
-# Leaves time for the rest of the request, which must be answered within 8 s.
-DEADLINE_SECONDS = 6.5
 REPLY_MAX_BYTES = 128 * 1024
 # Shared, since loading the CA bundle for each client would block the event loop.
 SSL_CONTEXT = httpx.create_ssl_context()
@@ -49,15 +47,16 @@ async def fetch_completions(partners: Sequence[PartnerFacts]) -> list[bytes]:
 
     httpx's timeouts restart with each byte received, so one deadline covers the whole exchange.
     """
+    timeout_seconds = settings.LLM_TIMEOUT_SECONDS
     try:
         async with (
-            asyncio.timeout(DEADLINE_SECONDS),
+            asyncio.timeout(timeout_seconds),
             httpx.AsyncClient(headers=build_headers(), verify=SSL_CONTEXT, timeout=None) as client,
             asyncio.TaskGroup() as task_group,
         ):
             tasks = [task_group.create_task(fetch_completion(client, facts)) for facts in partners]
     except TimeoutError as error:
-        raise GenerationError(f"No complete reply within {DEADLINE_SECONDS} s.") from error
+        raise GenerationError(f"No complete reply within {timeout_seconds} s.") from error
     except ExceptionGroup as errors:
         raise GenerationError(f"A request failed: {errors.exceptions[0]!r}") from errors
     return [task.result() for task in tasks]

@@ -45,9 +45,12 @@ TIME_ZONE = "UTC"
 LEAGUE_TIME_ZONE = read_time_zone("LEAGUE_TIME_ZONE", default="America/Denver")
 
 MEDIA_URL = "/photos/"
-EMAIL_TIMEOUT = 5
-SIGN_IN_TEXT_TIMEOUT_SECONDS = 7
 TRUSTED_PROXY_COUNT = 0
+
+EMAIL_TIMEOUT = 5
+# A request that waits for one of these must be answered within 8 s, on a busy machine too.
+SIGN_IN_TEXT_TIMEOUT_SECONDS = 6
+LLM_TIMEOUT_SECONDS = 5.5
 
 SOCKET_AUTHENTICATION_TIMEOUT_SECONDS = 10.0
 SOCKET_CHECK_INTERVAL_SECONDS = 30.0

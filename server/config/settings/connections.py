@@ -5,6 +5,8 @@ from typing import Any
 import environ
 
 CONNECT_TIMEOUT_SECONDS = 3
+# Covers the queue of a whole league's simultaneous RSVPs, within the app's timeout of 10 s.
+POOL_TIMEOUT_SECONDS = 7
 REDIS_TIMEOUT_SECONDS = 0.5
 
 
@@ -15,7 +17,12 @@ def build_databases(database_url: str, *, pool_size: int = 16) -> dict[str, Any]
         "connect_timeout": CONNECT_TIMEOUT_SECONDS,
         # A short reconnect_timeout ends the pool's exponential backoff, so that the first request
         # after a long outage connects at once.
-        "pool": {"min_size": 2, "max_size": pool_size, "timeout": 5, "reconnect_timeout": 3},
+        "pool": {
+            "min_size": 2,
+            "max_size": pool_size,
+            "timeout": POOL_TIMEOUT_SECONDS,
+            "reconnect_timeout": 3,
+        },
         **database.get("OPTIONS", {}),
     }
     return {"default": database}

@@ -128,3 +128,8 @@ def test_every_scheduled_task_exists():
     scheduled_names = {entry["task"] for entry in settings.CELERY_BEAT_SCHEDULE.values()}
 
     assert scheduled_names <= set(celery_app.tasks)
+
+
+@pytest.mark.parametrize("name", ["LLM_TIMEOUT_SECONDS", "SIGN_IN_TEXT_TIMEOUT_SECONDS"])
+def test_dependency_timeout_leaves_2_of_8_seconds_for_the_request(name):
+    assert load_settings()[name] <= 8 - 2

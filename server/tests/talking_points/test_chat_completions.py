@@ -128,8 +128,8 @@ def test_stopped_model_server_returns_503(member_client, url, model_server):
     assert_unavailable(member_client.post(url))
 
 
-def test_trickling_model_returns_503_at_deadline(member_client, url, model_server, monkeypatch):
-    monkeypatch.setattr(chat_completions, "DEADLINE_SECONDS", 0.1)
+def test_trickling_model_returns_503_at_deadline(member_client, url, model_server, settings):
+    settings.LLM_TIMEOUT_SECONDS = 0.1
     model_server.is_trickling = True
 
     assert_unavailable(member_client.post(url))
