@@ -19,20 +19,27 @@ def camelize_key(key: str) -> str:
     return first_word + "".join(word.capitalize() for word in other_words)
 
 
-def camelize_keys(data: Any) -> Any:
-    """The camel-case package's `camelize` runs a regex per key, which dominates a large reply."""
-    if isinstance(data, dict):
-        return {
-            camelize_key(key): camelize_keys(value) if isinstance(value, CONTAINER_TYPES) else value
+def camelize_keys(data: Any, copies_by_id: dict[int, dict[str, Any]]) -> Any:
+    """The camel-case package's `camelize` runs a regex per key, which dominates a large reply.
+
+    With `copies_by_id`, a dict that recurs, such as a member of many rounds, is converted once.
+    """
+    if isinstance(data, list):
+        return [camelize_keys(item, copies_by_id) for item in data]
+    if not isinstance(data, dict):
+        return data
+    if id(data) not in copies_by_id:
+        copies_by_id[id(data)] = {
+            camelize_key(key): (
+                camelize_keys(value, copies_by_id) if isinstance(value, CONTAINER_TYPES) else value
+            )
             for key, value in data.items()
         }
-    if isinstance(data, list):
-        return [camelize_keys(item) for item in data]
-    return data
+    return copies_by_id[id(data)]
 
 
 def render_json(data: object) -> bytes:
-    return orjson.dumps(camelize_keys(data), option=orjson.OPT_UTC_Z)
+    return orjson.dumps(camelize_keys(data, {}), option=orjson.OPT_UTC_Z)
 
 
 class JsonRenderer(BaseRenderer):

@@ -61,7 +61,7 @@ class Layout:
 def normalize_heading(cell: str) -> str:
     """Reduces "Phone Number (required)" and "Phone #" to "phone"."""
     label = normalize_label(cell)
-    if label not in FIELDS_BY_LABEL:
+    if "(" in cell and label not in FIELDS_BY_LABEL:
         label = normalize_label(cell.partition("(")[0])
     phone_label = NUMBER_SUFFIX_PATTERN.sub("", label)
     return phone_label if phone_label in LABELS_BY_FIELD["phone"] else label

@@ -41,4 +41,4 @@ class RosterImportView(AdminView):
     @extend_schema(request=RosterImportInputSerializer, responses=RosterImportSerializer)
     def post(self, request: MemberRequest) -> Response:
         rows = import_roster(**validate_input(RosterImportInputSerializer, request.data))
-        return Response(RosterImportSerializer({"rows": rows}).data)
+        return Response({"rows": [vars(row) for row in rows]})
