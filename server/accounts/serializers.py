@@ -4,6 +4,7 @@ from typing import Any
 from rest_framework import serializers
 
 from accounts.sign_in import CODE_LENGTH
+from common.validation import build_error_messages
 from members.phone_numbers import PhoneField
 from members.serializers import ProfileSerializer
 
@@ -11,8 +12,8 @@ from members.serializers import ProfileSerializer
 class CodeField(serializers.CharField):
     """A sign-in code as typed or pasted. The validated value is its digits."""
 
-    default_error_messages = dict.fromkeys(
-        ["required", "blank", "null", "invalid"], f"Enter the {CODE_LENGTH}-digit code."
+    default_error_messages = build_error_messages(
+        f"Enter the {CODE_LENGTH}-digit code.", "blank", "invalid"
     )
 
     def to_internal_value(self, data: Any) -> str:

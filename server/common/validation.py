@@ -13,6 +13,11 @@ def validate_input(
     return dict(serializer.validated_data)
 
 
+def build_error_messages(message: str, *codes: str) -> dict[str, Any]:
+    """Returns `error_messages` that report a missing value, and each of `codes`, as `message`."""
+    return dict.fromkeys(["required", "null", *codes], message)
+
+
 class OptionalTextField(serializers.CharField):
     """Text that may be omitted, blank or null. Null is stored as the empty string."""
 

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from common.validation import OptionalTextField
+from common.validation import OptionalTextField, build_error_messages
 from members.models import BIO_MAX_LENGTH, NAME_MAX_LENGTH, Industry, Member
 from members.selectors import SUMMARY_FIELDS
 
@@ -46,5 +46,5 @@ class ProfileUpdateSerializer(serializers.Serializer):
 class PhotoUploadSerializer(serializers.Serializer):
     photo = serializers.FileField(
         help_text="A JPEG, PNG or WebP image of at most 5 MB.",
-        error_messages=dict.fromkeys(["required", "null", "invalid", "empty"], "Choose a photo."),
+        error_messages=build_error_messages("Choose a photo.", "invalid", "empty"),
     )

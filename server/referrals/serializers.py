@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from common.league_time import get_league_today
 from common.pagination import PageSerializer
-from common.validation import OptionalTextField
+from common.validation import OptionalTextField, build_error_messages
 from members.serializers import MemberSummarySerializer
 from referrals.models import DESCRIPTION_MAX_LENGTH, MAX_VALUE_USD, NOTE_MAX_LENGTH, Referral
 from referrals.selectors import ReferralDirection
@@ -50,15 +50,13 @@ class ReferralQuerySerializer(serializers.Serializer):
 
 class ReferralUpdateSerializer(serializers.Serializer):
     receiver_id = serializers.UUIDField(
-        error_messages=dict.fromkeys(["required", "null", "invalid"], "Choose a member.")
+        error_messages=build_error_messages("Choose a member.", "invalid")
     )
     contact_description = serializers.CharField(
         max_length=DESCRIPTION_MAX_LENGTH,
         error_messages={
-            **dict.fromkeys(
-                ["required", "null", "blank", "invalid"], "Describe the client or contact."
-            ),
-            "max_length": OptionalTextField.default_error_messages["max_length"],
+            **OptionalTextField.default_error_messages,
+            **build_error_messages("Describe the client or contact.", "blank", "invalid"),
         },
     )
     note = OptionalTextField(max_length=NOTE_MAX_LENGTH)
@@ -75,7 +73,7 @@ class ReferralUpdateSerializer(serializers.Serializer):
     referred_on = serializers.DateField(
         required=False,
         help_text="Today's league date if omitted from a new referral.",
-        error_messages=dict.fromkeys(["null", "invalid"], "Choose a date."),
+        error_messages=build_error_messages("Choose a date.", "invalid"),
     )
 
     def validate_referred_on(self, referred_on: date) -> date:

@@ -32,8 +32,3 @@ class MemberIdsField(serializers.ListField):
 
     def __init__(self, *, max_length: int = MAX_PLAYER_COUNT, **kwargs: Any) -> None:
         super().__init__(max_length=max_length, **kwargs)
-
-
-def build_error_messages(message: str, *codes: str) -> dict[str, Any]:
-    """Returns `error_messages` that report a missing value, and each of `codes`, as `message`."""
-    return dict.fromkeys(["required", "null", *codes], message)

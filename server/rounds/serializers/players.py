@@ -1,8 +1,9 @@
 from rest_framework import serializers
 
+from common.validation import build_error_messages
 from members.serializers import MemberSummarySerializer
 from rounds.models import RsvpResponse
-from rounds.serializers.fields import MemberIdsField, build_error_messages
+from rounds.serializers.fields import MemberIdsField
 
 
 class RsvpSerializer(serializers.Serializer):

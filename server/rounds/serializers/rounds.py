@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from common.pagination import PageSerializer
-from common.validation import OptionalTextField
+from common.validation import OptionalTextField, build_error_messages
 from members.serializers import MemberSummarySerializer
 from rounds.models import (
     COURSE_ADDRESS_MAX_LENGTH,
@@ -13,7 +13,7 @@ from rounds.models import (
     RsvpResponse,
 )
 from rounds.selectors.rounds import ROUND_FIELDS
-from rounds.serializers.fields import InstantField, build_error_messages
+from rounds.serializers.fields import InstantField
 
 MIN_WEEK_COUNT = 2
 MAX_WEEK_COUNT = 52

@@ -3,9 +3,10 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from accounts.locks import lock_member
 from common.errors import ConflictError, NotFoundError
 from common.events import publish_change
-from members.models import Member
+from members.models import Member, MemberStatus
 from rounds.models import Round, RoundStatus, Rsvp, RsvpResponse
 from rounds.services.locking import lock_uncancelled_round
 from rounds.services.notifications import drop_reminders, notify_player_dropped
@@ -14,7 +15,7 @@ from rounds.services.notifications import drop_reminders, notify_player_dropped
 @transaction.atomic
 def set_rsvp(*, round_id: UUID, member_id: UUID, response: str, enforce_deadline: bool) -> Round:
     # The member lock orders this write against a deactivation, which deletes RSVPs.
-    member = Member.objects.active().select_for_update(no_key=True).filter(id=member_id).first()
+    member = lock_member(id=member_id, status=MemberStatus.ACTIVE)
     if member is None:
         raise NotFoundError("member_not_found", "That member isn't active in the league.")
     round = lock_uncancelled_round(round_id)
