@@ -1,5 +1,5 @@
 import {expect, getButton, getVisibleText, test} from '../e2e/support/fixtures';
-import {ADMIN} from '../e2e/support/League';
+import {ADMIN, getInstantInHours} from '../e2e/support/League';
 import {
   buildGroup,
   getPlayer,
@@ -100,6 +100,24 @@ test('200 players', async ({league, signIn}) => {
   await scrollToEnd(page);
   await expect(getButton(page, /^Group 50, /)).toBeVisible();
   await captureScreen(page, 'pairings-200-players');
+});
+
+test('a completed round', async ({league, signIn}) => {
+  const round = await league.createRound();
+  const page = await signIn(ADMIN);
+  await openRoundList(page, 'Pairings');
+  await getButton(page, /Willow Creek/).click();
+  await league.callApi(ADMIN, `PATCH /admin/rounds/${round.id}`, {
+    teeTime: getInstantInHours(-1),
+    rsvpDeadline: getInstantInHours(-2),
+  });
+  await league.callApi(ADMIN, `PUT /admin/rounds/${round.id}/attendance`, {
+    playedMemberIds: [],
+  });
+  await expect(
+    getVisibleText(page, 'This round has been played'),
+  ).toBeVisible();
+  await captureScreen(page, 'pairings-completed');
 });
 
 test('states without groups', async ({league, signIn}) => {
