@@ -14,6 +14,7 @@ import {
   updateRound,
 } from '../../services/adminRoundService';
 import type {Round, RsvpResponse, Schemas} from '../../services/types';
+import {combineQueries} from '../helpers/combineQueries';
 import {invalidateResources} from './resources';
 import {storeRound, usePastRounds, useUpcomingRounds} from './useRounds';
 
@@ -31,18 +32,16 @@ export function useRoundRsvps(roundId: string) {
 
 /** The uncancelled round with the latest tee time, or null if the league has none. */
 export function useLatestRound(): Loadable<Round | null> {
-  const upcomingQuery = useUpcomingRounds();
-  const pastQuery = usePastRounds();
-  const latestRound = [...(upcomingQuery.data ?? [])]
+  const query = combineQueries(useUpcomingRounds(), usePastRounds());
+  if (!query.data) {
+    return {...query, data: undefined};
+  }
+  const [upcomingRounds, pastRounds] = query.data;
+  const latestRound = [...upcomingRounds]
     .reverse()
-    .concat(pastQuery.data ?? [])
+    .concat(pastRounds)
     .find(round => round.status !== 'cancelled');
-  const isLoaded = upcomingQuery.data && pastQuery.data;
-  return {
-    data: latestRound ?? (isLoaded ? null : undefined),
-    error: upcomingQuery.error ?? pastQuery.error,
-    refetch: () => Promise.all([upcomingQuery.refetch(), pastQuery.refetch()]),
-  };
+  return {...query, data: latestRound ?? null};
 }
 
 /** A `weekCount` of 1 creates a single round. */

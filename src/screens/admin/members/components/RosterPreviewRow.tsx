@@ -26,10 +26,10 @@ export function RosterPreviewRow({row}: {row: RosterRow}) {
           variant="strong"
           color={row.name ? 'foreground' : 'secondary'}
           numberOfLines={2}
-          className="flex-1">
+          className="min-w-0 flex-1">
           {row.name || t('rosterImport.noName')}
         </AppText>
-        <AppText variant="caption" color="secondary">
+        <AppText variant="caption" color="secondary" className="shrink-0">
           {t('rosterImport.line', {lineNumber: row.lineNumber})}
         </AppText>
       </View>

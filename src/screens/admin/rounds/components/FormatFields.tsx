@@ -18,7 +18,8 @@ export function FormatFields({control}: {control: Control<RoundFormValues>}) {
   const label = t('roundDetail.format');
   return (
     <>
-      <FieldFrame label={label}>
+      {/* The note names the chosen format, whose chip may be scrolled out of view. */}
+      <FieldFrame label={label} labelNote={t(`formats.${field.value}`)}>
         <ChipGroup
           accessibilityLabel={label}
           options={OPTIONS}

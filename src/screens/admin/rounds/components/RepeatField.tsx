@@ -3,6 +3,7 @@ import {useController, type Control} from 'react-hook-form';
 import {Pressable, View} from 'react-native';
 import {AppText} from '../../../../components/AppText';
 import {PickerField} from '../../../../components/fields/PickerField';
+import {Icon} from '../../../../components/Icon';
 import {Sheet} from '../../../../components/Sheet';
 import {formatDay, getLeagueDate} from '../../../../utils/helpers/leagueTime';
 import {getSeriesEndDate} from '../../../../utils/helpers/roundSchedule';
@@ -41,19 +42,25 @@ export function RepeatField({control, teeTime}: RepeatFieldProps) {
 
   function renderOption(weekCount: number) {
     const isChecked = weekCount === field.value;
+    const endText = describeEnd(weekCount);
     return (
       <Pressable
         key={weekCount}
         role="radio"
         aria-checked={isChecked}
         onPress={() => selectWeekCount(weekCount)}
-        className={`min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-3 rounded-field px-3 py-2 active:opacity-60 ${isChecked ? 'bg-muted' : 'bg-transparent'}`}>
-        <AppText variant={isChecked ? 'strong' : 'body'} className="max-w-full">
-          {t('roundForm.repeatOption', {count: weekCount})}
-        </AppText>
-        <AppText variant="caption" color="secondary">
-          {describeEnd(weekCount)}
-        </AppText>
+        className="min-h-13 flex-row items-center gap-3 border-t border-border px-1 py-2 active:opacity-60">
+        <View className="flex-1">
+          <AppText variant={isChecked ? 'strong' : 'body'}>
+            {t('roundForm.repeatOption', {count: weekCount})}
+          </AppText>
+          {endText ? (
+            <AppText variant="caption" color="secondary">
+              {endText}
+            </AppText>
+          ) : null}
+        </View>
+        {isChecked && <Icon name="check" color="link" variant="Bold" />}
       </Pressable>
     );
   }

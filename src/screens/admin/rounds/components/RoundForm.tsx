@@ -7,6 +7,7 @@ import {LeaveGuard} from '../../../../components/LeaveGuard';
 import {Notice} from '../../../../components/Notice';
 import {useFormSubmit} from '../../../../utils/hooks/useFormSubmit';
 import {t} from '../../../../utils/i18n';
+import {showErrorToast} from '../../../../utils/toasts';
 import {
   roundSchema,
   type RoundFormValues,
@@ -41,6 +42,14 @@ export function RoundForm({
     ? t('roundForm.submit', {count: form.watch('weekCount')})
     : t('common.saveChanges');
 
+  function submitRound() {
+    // A picker cannot take focus, so its error may be scrolled out of view.
+    if (schedule.deadlineError) {
+      showErrorToast(t('roundForm.checkDeadline'));
+    }
+    submitForm();
+  }
+
   return (
     <>
       <FormBody
@@ -48,7 +57,7 @@ export function RoundForm({
           <Button
             label={submitLabel}
             isLoading={isSubmitting}
-            onPress={submitForm}
+            onPress={submitRound}
           />
         }>
         {notice ? <Notice icon="bell" message={notice} /> : null}

@@ -5,6 +5,7 @@ import type {Round} from '../../../../services/types';
 import {formatDay} from '../../../../utils/helpers/leagueTime';
 import {isPast} from '../../../../utils/helpers/roundSchedule';
 import {getRsvpState, isUnplayed} from '../../../../utils/helpers/rounds';
+import {acceptsAttendance} from '../../../../utils/helpers/roundTasks';
 import {useCancelRound} from '../../../../utils/hooks/useAdminRounds';
 import {useLeagueClock} from '../../../../utils/hooks/useLeague';
 import {t} from '../../../../utils/i18n';
@@ -77,7 +78,7 @@ export function RoundOverview({round}: {round: Round}) {
               onPress={() => navigation.navigate('Pairings', params)}
             />
           )}
-          {isPast(round.teeTime, clock) && (
+          {acceptsAttendance(round, clock.now) && (
             <MenuRow
               icon="checklist"
               label={t('adminRounds.attendance')}
