@@ -35,7 +35,7 @@ export function RosterPaste({form, onPreview}: RosterPasteProps) {
           placeholder={t('rosterImport.placeholder')}
           hint={t('rosterImport.hint')}
           multiline
-          numberOfLines={9}
+          numberOfLines={6}
           autoComplete="off"
           autoCapitalize="none"
           autoCorrect={false}

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {DateTimeField} from '../../../../components/fields/DateTimeField';
 import {Notice} from '../../../../components/Notice';
 import {
@@ -15,6 +15,9 @@ import {useLeagueClock} from '../../../../utils/hooks/useLeague';
 import {t} from '../../../../utils/i18n';
 import type {RoundScheduleState} from '../useRoundSchedule';
 
+/** Above this text scale, a date no longer fits in half of the screen's width. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
 interface ScheduleFieldProps {
   schedule: RoundScheduleState;
 }
@@ -23,6 +26,9 @@ export function TeeTimeFields({schedule}: ScheduleFieldProps) {
   const {teeTime, teeTimeError, setTeeTime} = schedule;
   const clock = useLeagueClock();
   const {timeZone} = clock;
+  const {fontScale} = useWindowDimensions();
+  const widthClass =
+    fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 'w-full' : 'grow basis-40';
   return (
     <>
       <View className="flex-row flex-wrap gap-x-3 gap-y-3.5">
@@ -35,7 +41,7 @@ export function TeeTimeFields({schedule}: ScheduleFieldProps) {
           onChange={date =>
             setTeeTime(combineDateAndTime(date, teeTime, timeZone))
           }
-          className="grow basis-40"
+          className={widthClass}
         />
         <DateTimeField
           mode="time"
@@ -46,7 +52,7 @@ export function TeeTimeFields({schedule}: ScheduleFieldProps) {
           onChange={time =>
             setTeeTime(combineDateAndTime(teeTime, time, timeZone))
           }
-          className="grow basis-40"
+          className={widthClass}
         />
       </View>
       {isPast(teeTime, clock) && (
