@@ -15,6 +15,7 @@ module.exports = {
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 60_000,
+  globalSetup: '<rootDir>/test/support/compileNativeCss.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     '@shopify/flash-list/jestSetup.js',
@@ -30,6 +31,6 @@ module.exports = {
       '@react-native-async-storage/async-storage/jest',
     '^react-native-keyboard-controller$':
       'react-native-keyboard-controller/jest',
-    '\\.css$': '<rootDir>/test/support/emptyModule.js',
+    '\\.css$': '<rootDir>/test/support/nativeStyles.ts',
   },
 };

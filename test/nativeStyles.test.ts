@@ -1,9 +1,11 @@
 /** NativeWind drops, without an error, a class that works in the preview but not on a phone. */
-import {execFileSync} from 'node:child_process';
+import {act, screen} from '@testing-library/react-native';
+import {colorScheme} from 'nativewind';
 import fs from 'node:fs';
 import path from 'node:path';
-import {cssToReactNativeRuntime} from 'react-native-css-interop/css-to-rn';
 import ts from 'typescript';
+import {nativeStyles} from './support/nativeStyles';
+import {launchApp} from './support/renderApp';
 
 const CLASS_HOLDER_NAME_PATTERN = /class(name|es)?$/i;
 
@@ -61,26 +63,31 @@ function listSourceClassNames() {
   return [...new Set(classNames)];
 }
 
-function compileNativeRules(platform: string) {
-  const css = execFileSync(
-    'node_modules/.bin/tailwindcss',
-    ['--input', 'global.css'],
-    {env: {...process.env, NATIVEWIND_OS: platform}, stdio: 'pipe'},
+test('every class in use sets a style on a phone', () => {
+  const {rules = {}} = nativeStyles;
+  const classNames = listSourceClassNames();
+
+  const droppedClassNames = classNames.filter(
+    className => !rules[className]?.n?.some(rule => rule.d?.length),
   );
-  return cssToReactNativeRuntime(css, {inlineRem: 16}).rules ?? {};
-}
 
-test.each(['ios', 'android'])(
-  'every class in use sets a style on %s',
-  platform => {
-    const rules = compileNativeRules(platform);
-    const classNames = listSourceClassNames();
+  expect(classNames).toContain('bg-surface');
+  expect(droppedClassNames).toEqual([]);
+});
 
-    const droppedClassNames = classNames.filter(
-      className => !rules[className]?.n?.some(rule => rule.d?.length),
-    );
+test.each([
+  ['light', '#1a1e1b'],
+  ['dark', '#f4f6f2'],
+] as const)(
+  'the main button takes its %s color from the theme',
+  async (scheme, backgroundColor) => {
+    await launchApp();
 
-    expect(classNames).toContain('bg-surface');
-    expect(droppedClassNames).toEqual([]);
+    act(() => colorScheme.set(scheme));
+
+    expect(screen.getByRole('button', {name: 'Send code'})).toHaveStyle({
+      backgroundColor,
+      minHeight: 52,
+    });
   },
 );

@@ -37,4 +37,3 @@ export function buildBoard(entries: [MemberSummary, number][]): RankingRow[] {
     rank: entries.findIndex(([, otherCount]) => otherCount === count) + 1,
   }));
 }
-
