@@ -22,7 +22,11 @@ export function Badge({label, tone = 'neutral', icon}: BadgeProps) {
           variant={tone === 'accent' ? 'Bold' : 'Linear'}
         />
       )}
-      <AppText variant="badge" color={color} className="shrink">
+      <AppText
+        variant="badge"
+        color={color}
+        numberOfLines={1}
+        className="shrink">
         {label}
       </AppText>
     </View>

@@ -60,42 +60,45 @@ interface MemberLabelProps {
   /** Replaces the member's name. */
   title?: string;
   subtitle?: string;
+  /** Sits beside the name, or under it where the name would be cramped. */
+  accessory?: ReactNode;
 }
 
 /** The avatar, name and subtitle, to be laid out in a row. */
-export function MemberLabel({member, title, subtitle}: MemberLabelProps) {
+export function MemberLabel({
+  member,
+  title,
+  subtitle,
+  accessory,
+}: MemberLabelProps) {
   return (
     <>
       <Avatar member={member} />
-      <View className="flex-1">
-        <AppText variant="strong" numberOfLines={2}>
-          {title ?? getDisplayName(member)}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="secondary" numberOfLines={1}>
-            {subtitle}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="shrink grow basis-28">
+          <AppText variant="strong" numberOfLines={2}>
+            {title ?? getDisplayName(member)}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText variant="caption" color="secondary" numberOfLines={1}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {accessory}
       </View>
     </>
   );
 }
 
-interface MemberRowProps extends MemberLabelProps, Omit<RowProps, 'children'> {
-  accessory?: ReactNode;
-}
-
 export function MemberRow({
-  member,
-  title,
-  subtitle,
-  accessory,
-  ...rowProps
-}: MemberRowProps) {
+  onPress,
+  hasChevron,
+  ...labelProps
+}: MemberLabelProps & Omit<RowProps, 'children'>) {
   return (
-    <Row {...rowProps}>
-      <MemberLabel member={member} title={title} subtitle={subtitle} />
-      {accessory}
+    <Row onPress={onPress} hasChevron={hasChevron}>
+      <MemberLabel {...labelProps} />
     </Row>
   );
 }

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../../components/Button';
 import {RowCard} from '../../components/Card';
 import {BrandStatusBar} from '../../components/layout/BrandStatusBar';
@@ -19,7 +18,7 @@ import {useRound} from '../../utils/hooks/useRounds';
 import {t} from '../../utils/i18n';
 import {AddToCalendarButton} from './components/AddToCalendarButton';
 import {MyGroupSection} from './components/MyGroupSection';
-import {RoundBanner} from './components/RoundBanner';
+import {RoundBanner, RoundTitleBar} from './components/RoundBanner';
 import {RsvpCard} from './components/RsvpCard';
 
 const SKELETON = (
@@ -37,8 +36,6 @@ export function RoundDetailScreen({
   const {roundId} = route.params;
   const roundQuery = useRound(roundId);
   const profile = useProfile();
-  const insets = useSafeAreaInsets();
-  // Once the banner scrolls, a strip of its color keeps the light status bar legible.
   const [isScrolled, setIsScrolled] = useState(false);
   const round = roundQuery.data;
 
@@ -77,6 +74,7 @@ export function RoundDetailScreen({
   return (
     <View className="flex-1 bg-background">
       <BrandStatusBar />
+      <RoundTitleBar title={round.courseName} isScrolled={isScrolled} />
       <ScreenBody footer={footer}>
         <ScreenScrollView
           banner={banner}
@@ -86,7 +84,7 @@ export function RoundDetailScreen({
           onRefresh={roundQuery.refetch}>
           <RsvpCard key={round.id} savedRound={round} />
           {round.status !== 'cancelled' && <MyGroupSection round={round} />}
-          {round.format !== 'other' && round.formatNote !== '' && (
+          {round.formatNote !== '' && (
             <TextCard label={t('roundDetail.format')} text={round.formatNote} />
           )}
           {round.notes !== '' && (
@@ -103,12 +101,6 @@ export function RoundDetailScreen({
           )}
         </ScreenScrollView>
       </ScreenBody>
-      {isScrolled && (
-        <View
-          className="absolute inset-x-0 top-0 bg-brand"
-          style={{height: insets.top}}
-        />
-      )}
     </View>
   );
 }

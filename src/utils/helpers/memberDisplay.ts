@@ -16,9 +16,13 @@ export function getFirstName(member: NamedMember): string {
   return splitWords(member.name)[0] ?? getDisplayName(member);
 }
 
-/** Takes the first and last word before any comma, so "Elena Ruiz, CPA" gives "ER". */
+const NAME_SUFFIX_PATTERN = /,.*|\s(Jr|Sr|II|III|IV)\.?$/;
+
+/** Takes the first and last word before any suffix, so "Elena Ruiz, CPA" gives "ER". */
 export function getInitials(name: string): string {
-  const [firstWord = '', ...otherWords] = splitWords(name.split(',')[0] ?? '');
+  const [firstWord = '', ...otherWords] = splitWords(
+    name.replace(NAME_SUFFIX_PATTERN, ''),
+  );
   const initials = [firstWord, otherWords.at(-1) ?? ''].map(
     word => Array.from(word)[0] ?? '',
   );

@@ -1,7 +1,6 @@
 import {AppText} from '../../../components/AppText';
 import {RowCard} from '../../../components/Card';
 import {ToggleRow} from '../../../components/ToggleRow';
-import {formatPhone} from '../../../utils/helpers/phoneNumbers';
 import {usePreferences} from '../../../utils/hooks/useProfile';
 import {t} from '../../../utils/i18n';
 
@@ -28,7 +27,7 @@ export function PreferenceToggles() {
         ))}
       </RowCard>
       <AppText variant="caption" color="secondary" className="-mt-1 px-1">
-        {t('profile.deliveryHint', {phone: formatPhone(preferences.phone)})}
+        {t('profile.deliveryHint')}
       </AppText>
     </>
   );

@@ -51,7 +51,7 @@ export function NextRoundCard({savedRound, onPress}: NextRoundCardProps) {
             icon={isIn ? 'check' : undefined}
           />
         </View>
-        <View className="mr-[60px] mt-1.5">
+        <View className="mr-[72px] mt-1.5">
           <AppText
             variant="display"
             color="on-brand"

@@ -13,6 +13,35 @@ import {useLeagueClock} from '../../../utils/hooks/useLeague';
 import {useLinks} from '../../../utils/hooks/useLinks';
 import {t} from '../../../utils/i18n';
 
+const TITLE_BAR_HEIGHT = 60;
+
+interface RoundTitleBarProps {
+  title: string;
+  isScrolled: boolean;
+}
+
+/** Floats over the banner, and takes its color and title once the banner scrolls away. */
+export function RoundTitleBar({title, isScrolled}: RoundTitleBarProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className={`absolute inset-x-0 top-0 z-10 flex-row items-center gap-3 px-5 ${isScrolled ? 'bg-brand' : 'bg-transparent'}`}
+      style={{paddingTop: insets.top, height: insets.top + TITLE_BAR_HEIGHT}}>
+      <BackButton variant="onBrand" />
+      {isScrolled && (
+        <AppText
+          variant="heading"
+          color="on-brand"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          className="flex-1">
+          {title}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
 export function RoundBanner({round}: {round: Round}) {
   const insets = useSafeAreaInsets();
   const clock = useLeagueClock();
@@ -21,10 +50,9 @@ export function RoundBanner({round}: {round: Round}) {
   return (
     <View
       className="mb-4 overflow-hidden rounded-b-header bg-brand px-5 pb-5"
-      style={{paddingTop: insets.top + 8}}>
+      style={{paddingTop: insets.top + TITLE_BAR_HEIGHT}}>
       <CourseArtwork className="bottom-0" />
-      <BackButton variant="onBrand" />
-      <View className="mr-[70px] mt-2 gap-1">
+      <View className="mr-[70px] gap-1">
         <AppText variant="overline" color="accent">
           {`${formatDay(round.date, clock)} · ${formatTimeWithZone(round.teeTime, clock.timeZone)}`}
         </AppText>
@@ -51,7 +79,7 @@ export function RoundBanner({round}: {round: Round}) {
           </Pressable>
         )}
       </View>
-      <View className="mt-3 flex-row flex-wrap gap-1.5">
+      <View className="mr-[70px] mt-3 flex-row flex-wrap gap-1.5">
         <Badge tone="onBrand" icon="flag" label={getFormatLabel(round)} />
         {round.status !== 'scheduled' && (
           <Badge

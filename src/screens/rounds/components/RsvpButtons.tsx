@@ -56,11 +56,7 @@ export function RsvpButtons({
             isChecked={isChecked}
             isDisabled={isDisabled}
             onPress={() => selectResponse(response)}
-            className={
-              response === 'out'
-                ? 'shrink grow basis-[130px]'
-                : 'shrink-[4] grow basis-[130px]'
-            }
+            className={`grow basis-[132px] ${response === 'in' ? 'shrink' : 'shrink-0'}`}
           />
         );
       })}
