@@ -39,6 +39,7 @@ export default defineConfig({
   },
   projects: [
     {name: 'e2e', testDir: 'test/e2e'},
+    {name: 'benchmarks', testDir: 'test/benchmarks', timeout: 300_000},
     {
       name: 'screenshots',
       testDir: 'test/screenshots',

@@ -33,6 +33,8 @@ module.exports = (_env, {mode = 'development'}) => ({
   stats: 'errors-warnings',
   infrastructureLogging: {level: 'warn'},
   performance: {hints: false},
+  // Production mode only serves the benchmarks, and webpack's minifier shadows a variable here.
+  optimization: {minimize: false},
   // The package re-exports TypeScript interfaces as if they were values.
   ignoreWarnings: [{module: /react-native-element-dropdown/}],
   resolve: {

@@ -1,8 +1,11 @@
+from functools import partial
+
 from django.core.management import call_command
 from django.urls import path
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from benchmarks.league import create_benchmark_league
 from common.views import PublicView
 from dev.demo_league import create_demo_league
 from dev.email_backend import clear_texts
@@ -23,7 +26,12 @@ def create_empty_league() -> None:
     )
 
 
-LEAGUE_FACTORIES = {"empty": create_empty_league, "demo": create_demo_league}
+LEAGUE_FACTORIES = {
+    "empty": create_empty_league,
+    "demo": create_demo_league,
+    "200-members": partial(create_benchmark_league, 200),
+    "2000-members": partial(create_benchmark_league, 2000),
+}
 
 
 class ResetView(PublicView):

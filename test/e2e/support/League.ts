@@ -5,6 +5,8 @@ export const ADMIN = {name: 'Maya Ortiz', phone: '+13035550142'};
 export const DEMO_MEMBER = {name: 'Daniel Cho', phone: '+13035550133'};
 export const DEMO_NAMELESS_MEMBER = {phone: '+13035550100'};
 
+export type LeagueName = 'empty' | 'demo' | '200-members' | '2000-members';
+
 export interface Account {
   phone: string;
 }
@@ -21,10 +23,13 @@ export class League {
   constructor(private request: APIRequestContext) {}
 
   /** An empty league has ADMIN as its only member. */
-  async reset(league: 'empty' | 'demo') {
+  async reset(league: LeagueName) {
     this.tokensByPhone.clear();
     await expect(
-      await this.request.post(`/dev/reset/${league}`, {maxRetries: 2}),
+      await this.request.post(`/dev/reset/${league}`, {
+        maxRetries: 2,
+        timeout: 120_000,
+      }),
     ).toBeOK();
   }
 

@@ -4,7 +4,7 @@ import {
   type BrowserContext,
   type Page,
 } from '@playwright/test';
-import {League, type Account} from './League';
+import {League, type Account, type LeagueName} from './League';
 
 export {expect};
 
@@ -52,7 +52,7 @@ export async function enterCode(page: Page, league: League, account: Account) {
 
 interface Fixtures {
   /** Set with `test.use`. */
-  initialLeague: 'empty' | 'demo';
+  initialLeague: LeagueName;
   league: League;
   /** Opens the app on a new phone, at the sign-in screen. */
   openApp: () => Promise<Page>;
