@@ -1,5 +1,6 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useRef, useState} from 'react';
+import type {NativeScrollEvent, NativeSyntheticEvent} from 'react-native';
 import type {RankingRow} from '../../services/boardService';
 
 type RankingListRef = FlashListRef<RankingRow>;
@@ -26,23 +27,36 @@ function getRowCenter(
  */
 export function useRowVisibility(position: RowPosition, coveredHeight: number) {
   const listRef = useRef<RankingListRef>(null);
+  const scrollOffsetRef = useRef(0);
   const [isCenterVisible, setIsCenterVisible] = useState(true);
 
-  function updateVisibility() {
+  function measureRow() {
     const list = listRef.current;
     const center = list ? getRowCenter(list, position) : undefined;
-    if (list && center !== undefined) {
-      const top = list.getAbsoluteLastScrollOffset();
-      const bottom = top + list.getWindowSize().height - coveredHeight;
-      setIsCenterVisible(center >= top && center <= bottom);
+    return list && center !== undefined
+      ? {center, visibleHeight: list.getWindowSize().height - coveredHeight}
+      : undefined;
+  }
+
+  function updateVisibility() {
+    const measurement = measureRow();
+    if (measurement) {
+      const y = measurement.center - scrollOffsetRef.current;
+      setIsCenterVisible(y >= 0 && y <= measurement.visibleHeight);
     }
   }
 
+  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>) {
+    scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+    updateVisibility();
+  }
+
+  // scrollToIndex ignores the list's bottom padding, and leaves the last row under the tab bar.
   function scrollToRow() {
-    if (position === 'header') {
-      listRef.current?.scrollToTop();
-    } else if (position !== null) {
-      listRef.current?.scrollToIndex({index: position, viewPosition: 0.4});
+    const measurement = measureRow();
+    if (measurement) {
+      const offset = measurement.center - measurement.visibleHeight / 2;
+      listRef.current?.scrollToOffset({offset: Math.max(0, offset)});
     }
   }
 
@@ -51,7 +65,7 @@ export function useRowVisibility(position: RowPosition, coveredHeight: number) {
     scrollToRow,
     listProps: {
       ref: listRef,
-      onScroll: updateVisibility,
+      onScroll: handleScroll,
       onCommitLayoutEffect: updateVisibility,
     },
   };

@@ -57,7 +57,7 @@ function PodiumStep({row, metric, isMine}: PodiumStepProps) {
       <AppText
         variant={isMine ? 'labelStrong' : 'label'}
         color={isMine ? 'accent' : 'on-brand'}
-        numberOfLines={2}
+        numberOfLines={1}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="max-w-full text-center">
         {getStandingName(row, isMine)}

@@ -1,7 +1,9 @@
 import {useContext, useMemo, type ReactNode} from 'react';
+import {View} from 'react-native';
 import {RowCardSlice} from '../../../components/Card';
 import {ContentInsetsContext} from '../../../components/layout/insets';
 import {ScreenList} from '../../../components/layout/ScreenList';
+import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
 import type {RefreshHandler} from '../../../components/layout/useRefreshControl';
 import type {BoardMetric, RankingRow} from '../../../services/boardService';
 import {splitPodium} from '../../../utils/helpers/board';
@@ -43,6 +45,22 @@ export function RankingList({
     tabBarInset,
   );
 
+  const pinnedRow = (
+    <PinnedStandingRow
+      standing={myRow ?? {rank: null, count: 0, member: profile}}
+      metric={metric}
+      onPress={myRow && scrollToRow}
+    />
+  );
+
+  if (rows.length === 0) {
+    return (
+      <ScreenScrollView onRefresh={onRefresh}>
+        {emptyState}
+        {pinnedRow}
+      </ScreenScrollView>
+    );
+  }
   return (
     <>
       <ContentInsetsContext
@@ -66,16 +84,14 @@ export function RankingList({
             ) : null
           }
           onRefresh={onRefresh}
-          emptyState={rows.length === 0 ? emptyState : undefined}
         />
       </ContentInsetsContext>
       {!isVisible && (
-        <PinnedStandingRow
-          standing={myRow ?? {rank: null, count: 0, member: profile}}
-          metric={metric}
-          bottom={tabBarInset + PINNED_ROW_MARGIN}
-          onPress={myRow && scrollToRow}
-        />
+        <View
+          className="absolute inset-x-5"
+          style={{bottom: tabBarInset + PINNED_ROW_MARGIN}}>
+          {pinnedRow}
+        </View>
       )}
     </>
   );

@@ -34,7 +34,7 @@ function StandingCells({standing, isMine}: StandingCellsProps) {
         variant="strong"
         color={color}
         numberOfLines={2}
-        className="flex-1">
+        className="min-w-0 flex-1">
         {getStandingName(standing, isMine)}
       </AppText>
       <AppText variant="heading" color={color}>
@@ -65,22 +65,17 @@ export function StandingRow({
 interface PinnedStandingRowProps {
   standing: Standing;
   metric: BoardMetric;
-  /** The distance from the bottom of the screen. */
-  bottom: number;
   onPress?: () => void;
 }
 
 export function PinnedStandingRow({
   standing,
   metric,
-  bottom,
   onPress,
 }: PinnedStandingRowProps) {
   const description = describeStanding(standing, metric, true);
   return (
-    <View
-      className="absolute inset-x-5 rounded-[20px] bg-accent"
-      style={{...FLOATING_SHADOW, bottom}}>
+    <View className="rounded-[20px] bg-accent" style={FLOATING_SHADOW}>
       <StandingTarget
         accessibilityLabel={t('board.pinnedRow', {description})}
         onPress={onPress}

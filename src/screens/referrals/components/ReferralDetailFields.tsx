@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {TextField} from '../../../components/fields/TextField';
 import {formatTypedDollars} from '../../../utils/helpers/dollars';
@@ -10,14 +10,18 @@ import {
 import type {ReferralFormControl} from '../useReferralForm';
 import {ReferralDateField} from './ReferralDateField';
 
-// Two columns, which stack on a narrow phone.
-const COLUMN_CLASS = 'grow basis-[150px]';
+const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
 
 export function ReferralDetailFields({
   control,
 }: {
   control: ReferralFormControl;
 }) {
+  // The value and the date stack on a narrow phone, and with large text.
+  const columnClass =
+    useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE
+      ? 'w-full'
+      : 'grow basis-[150px]';
   return (
     <>
       <TextField
@@ -50,9 +54,9 @@ export function ReferralDetailFields({
           formatText={formatTypedDollars}
           inputMode="numeric"
           enterKeyHint="done"
-          className={COLUMN_CLASS}
+          className={columnClass}
         />
-        <ReferralDateField control={control} className={COLUMN_CLASS} />
+        <ReferralDateField control={control} className={columnClass} />
       </View>
     </>
   );
