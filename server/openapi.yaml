@@ -1575,7 +1575,6 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/RosterRow'
-          readOnly: true
       required:
       - rows
     RosterImportRequest:
@@ -1583,11 +1582,9 @@ components:
       properties:
         rosterText:
           type: string
-          writeOnly: true
           minLength: 1
         dryRun:
           type: boolean
-          writeOnly: true
       required:
       - dryRun
       - rosterText
@@ -1622,42 +1619,6 @@ components:
       - industry
       - status
       - message
-    RosterRowRequest:
-      type: object
-      properties:
-        lineNumber:
-          type: integer
-          description: The 1-based line of `rosterText`.
-        phone:
-          type: string
-          minLength: 1
-          description: E.164, or the pasted text if it is not a number.
-        name:
-          type: string
-          minLength: 1
-        company:
-          type: string
-          minLength: 1
-        title:
-          type: string
-          minLength: 1
-        industry:
-          $ref: '#/components/schemas/Industry'
-        status:
-          $ref: '#/components/schemas/RosterRowStatus'
-        message:
-          type: string
-          minLength: 1
-          description: Why the row is skipped, a remark, or blank.
-      required:
-      - company
-      - industry
-      - lineNumber
-      - message
-      - name
-      - phone
-      - status
-      - title
     RosterRowStatus:
       enum:
       - valid
