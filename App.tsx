@@ -20,7 +20,10 @@ import {useNavigationTheme} from './src/navigation/useNavigationTheme';
 import {apiClient} from './src/services/apiClient';
 import {createQueryClient} from './src/services/queryClient';
 import {restoreSession} from './src/services/session';
-import {useConnectivityStore} from './src/store/connectivityStore';
+import {
+  setConnected,
+  useConnectivityStore,
+} from './src/store/connectivityStore';
 import {useSessionStore} from './src/store/sessionStore';
 import {useIsForeground} from './src/utils/hooks/useIsForeground';
 
@@ -65,9 +68,7 @@ export default function App({apiUrl, deviceServices}: AppProps) {
   useEffect(() => {
     apiClient.defaults.baseURL = apiUrl;
     restoreSession(deviceServices);
-    return deviceServices.network.subscribe(isConnected =>
-      useConnectivityStore.setState({isConnected}),
-    );
+    return deviceServices.network.subscribe(setConnected);
   }, [apiUrl, deviceServices]);
 
   useEffect(() => focusManager.setFocused(isForeground), [isForeground]);

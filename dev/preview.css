@@ -35,8 +35,8 @@ body {
 }
 
 /* A phone draws neither a focus outline in a text field nor a permanent scroll bar. */
-#root input,
-#root textarea {
+input,
+textarea {
   outline: none;
 }
 

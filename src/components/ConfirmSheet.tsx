@@ -8,6 +8,8 @@ interface ConfirmSheetProps extends IllustratedMessageProps {
   confirmLabel: string;
   cancelLabel?: string;
   onConfirm: () => void;
+  /** A second way to go on, between the confirm and cancel buttons. */
+  alternative?: {label: string; onPress: () => void};
   /** Called on either answer, and before `onConfirm`. */
   onClose: () => void;
 }
@@ -16,6 +18,7 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel = t('common.notNow'),
   onConfirm,
+  alternative,
   onClose,
   tone = 'warning',
   ...messageProps
@@ -35,6 +38,7 @@ export function ConfirmSheet({
         variant={tone === 'danger' ? 'danger' : 'primary'}
         onPress={confirmAction}
       />
+      {alternative && <Button {...alternative} variant="outline" />}
       <Button label={cancelLabel} variant="tonal" onPress={onClose} />
     </Sheet>
   );

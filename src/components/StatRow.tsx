@@ -15,7 +15,11 @@ export function StatRow({stats}: StatRowProps) {
           aria-label={`${label}: ${count}`}
           className="flex-1 items-center">
           <AppText variant="title">{count}</AppText>
-          <AppText variant="caption" color="secondary" className="text-center">
+          <AppText
+            variant="caption"
+            color="secondary"
+            maxFontSizeMultiplier={1.5}
+            className="text-center">
             {label}
           </AppText>
         </View>

@@ -20,3 +20,8 @@ export function useIsOffline(): boolean {
     state => !state.isConnected || !state.isServerReachable,
   );
 }
+
+/** A new network is assumed to reach the server until a request shows otherwise. */
+export function setConnected(isConnected: boolean): void {
+  useConnectivityStore.setState({isConnected, isServerReachable: isConnected});
+}

@@ -1,12 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next needs for `count`.
 import 'intl-pluralrules';
 import i18next from 'i18next';
-import base from '../../translations/en.json';
-import adminRoster from '../../translations/adminRoster.json';
-import adminPairings from '../../translations/adminPairings.json';
-import networking from '../../translations/networking.json';
-
-const en = {...base, ...adminRoster, ...adminPairings, ...networking};
+import en from '../../translations/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

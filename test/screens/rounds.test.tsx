@@ -133,13 +133,11 @@ describe('talking points', () => {
   const path = `/rounds/${round.id}/talking-points`;
 
   async function openTalkingPoints(bullets: string[]) {
-    api
-      .onPost(path)
-      .reply(200, {
-        generatedAt: '2027-05-10T15:38:00Z',
-        remainingRegenerationCount: 3,
-        partners: [{member: partner, bullets}],
-      });
+    api.onPost(path).reply(200, {
+      generatedAt: '2027-05-10T15:38:00Z',
+      remainingRegenerationCount: 3,
+      partners: [{member: partner, bullets}],
+    });
     await launchSignedIn(serveLeague({profile, rounds: [round]}));
     await pressControl(/Willow Creek/);
     await pressControl('Talking points');

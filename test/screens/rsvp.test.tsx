@@ -103,12 +103,10 @@ test('an open round detail disables its buttons at the deadline', async () => {
 
 test('the clock of the server closes RSVPs, not the clock of the phone', async () => {
   const profile = serveLeague({rounds: [round]});
-  api
-    .onGet('/league')
-    .reply(200, {
-      timeZone: 'America/Denver',
-      serverTime: '2027-05-12T16:00:00Z',
-    });
+  api.onGet('/league').reply(200, {
+    timeZone: 'America/Denver',
+    serverTime: '2027-05-12T16:00:00Z',
+  });
 
   await launchSignedIn(profile);
 

@@ -91,6 +91,17 @@ test('the Offline bar clears once the server answers again', async () => {
   expect(screen.queryByText('Offline')).toBeNull();
 });
 
+test('a route that gets no reply is retried with a pause', async () => {
+  await launchSignedIn(serveLeague());
+  api.onGet('/rounds').networkError();
+  const requestCount = listRequests('GET /rounds').length;
+
+  await refetchRounds();
+  await advanceTime(3000);
+
+  expect(listRequests('GET /rounds')).toHaveLength(requestCount + 1);
+});
+
 test('an offline cold start a month later shows the cached rounds', async () => {
   const laterRound = buildRound({
     date: '2027-07-01',

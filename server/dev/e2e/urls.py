@@ -1,3 +1,4 @@
+from collections.abc import Callable
 from functools import partial
 
 from django.core.management import call_command
@@ -26,7 +27,7 @@ def create_empty_league() -> None:
     )
 
 
-LEAGUE_FACTORIES = {
+LEAGUE_FACTORIES: dict[str, Callable[[], object]] = {
     "empty": create_empty_league,
     "demo": create_demo_league,
     "200-members": partial(create_benchmark_league, 200),

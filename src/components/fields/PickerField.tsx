@@ -40,7 +40,7 @@ export function PickerField({
         <AppText
           color={valueText ? 'foreground' : 'secondary'}
           numberOfLines={2}
-          className="flex-1 py-1">
+          className="min-w-0 flex-1 py-1">
           {text}
         </AppText>
         <Icon name={icon} size={18} />

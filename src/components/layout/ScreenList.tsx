@@ -3,7 +3,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import {useEffect, useRef, type ReactNode} from 'react';
+import {useEffect, useRef, type ReactNode, type RefObject} from 'react';
 import {GUTTER} from '../../constants/theme';
 import {ScreenScrollView} from './ScreenScrollView';
 import {useContentPadding} from './insets';
@@ -18,6 +18,7 @@ interface ScreenListProps<Item> extends Omit<
   emptyState?: ReactNode;
   /** The list returns to its top when this value changes, as after a new search. */
   scrollResetKey?: string;
+  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 // A refetch that adds a row at the top must show it, not hold the old first row in position.
@@ -27,15 +28,17 @@ export function ScreenList<Item>({
   onRefresh,
   emptyState,
   scrollResetKey,
+  ref,
   ...listProps
 }: ScreenListProps<Item>) {
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
   const padding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
 
   useEffect(() => {
     listRef.current?.scrollToTop({animated: false});
-  }, [scrollResetKey]);
+  }, [listRef, scrollResetKey]);
 
   if (emptyState && listProps.data?.length === 0) {
     return (

@@ -10,7 +10,7 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {RowListSkeleton} from '../../components/Skeleton';
 import type {StackScreenProps} from '../../navigation/types';
 import type {Group, Round} from '../../services/types';
-import {formatDate} from '../../utils/helpers/leagueTime';
+import {appendRoundDate} from '../../utils/helpers/roundTitle';
 import {findMemberGroup, isUnplayed} from '../../utils/helpers/rounds';
 import {useLeague} from '../../utils/hooks/useLeague';
 import {useProfile} from '../../utils/hooks/useProfile';
@@ -48,12 +48,9 @@ function GroupSection({round, group}: {round: Round; group: Group}) {
 export function AllGroupsScreen({route}: StackScreenProps<'AllGroups'>) {
   const roundQuery = useRound(route.params.roundId);
   const {isAdmin} = useProfile();
-  const titleParts = [
-    t('groups.allGroups'),
-    roundQuery.data && formatDate(roundQuery.data.date, 'MMM d'),
-  ];
   return (
-    <StackScreen title={titleParts.filter(Boolean).join(' · ')}>
+    <StackScreen
+      title={appendRoundDate(t('groups.allGroups'), roundQuery.data)}>
       <QueryContent
         query={roundQuery}
         skeleton={<RowListSkeleton />}

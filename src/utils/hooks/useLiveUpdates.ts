@@ -77,10 +77,11 @@ export function useReachabilityCheck(): void {
     if (isServerReachable || !isConnected || !isForeground) {
       return;
     }
-    const checkServer = () =>
-      queryClient.prefetchQuery({...leagueQueryOptions, staleTime: 0});
-    checkServer();
-    const timer = setInterval(checkServer, REACHABILITY_CHECK_INTERVAL_MS);
+    // Not at once: a route that fails while this one answers would be retried with no pause.
+    const timer = setInterval(
+      () => queryClient.prefetchQuery({...leagueQueryOptions, staleTime: 0}),
+      REACHABILITY_CHECK_INTERVAL_MS,
+    );
     return () => {
       clearInterval(timer);
       if (useConnectivityStore.getState().isServerReachable) {

@@ -1,8 +1,6 @@
-import * as z from 'zod/mini';
-import {NAME_MAX_LENGTH} from '../../constants/limits';
+import {z} from 'zod/v3';
+import {DOMAIN_MAX_LENGTH, NAME_MAX_LENGTH} from '../../constants/limits';
 import {createTextSchema, industrySchema, phoneSchema} from './fields';
-
-const DOMAIN_MAX_LENGTH = 253;
 
 export const memberSchema = z.object({
   phone: phoneSchema,

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import {z} from 'zod/v3';
 import {BIO_MAX_LENGTH, NAME_MAX_LENGTH} from '../../constants/limits';
 import {t} from '../i18n';
 import {

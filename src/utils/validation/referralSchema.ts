@@ -1,41 +1,41 @@
-import * as z from 'zod/mini';
+import {z} from 'zod/v3';
+import {
+  MAX_REFERRAL_VALUE_USD,
+  REFERRAL_DESCRIPTION_MAX_LENGTH,
+  REFERRAL_NOTE_MAX_LENGTH,
+} from '../../constants/limits';
 import {groupThousands, parseDollars} from '../helpers/dollars';
 import {t} from '../i18n';
 import {createRequiredTextSchema, createTextSchema} from './fields';
 
-export const DESCRIPTION_MAX_LENGTH = 200;
-export const NOTE_MAX_LENGTH = 500;
-const MAX_VALUE_USD = 100_000_000;
-
 const valueTooLargeMessage = t('referralForm.valueTooLarge', {
-  amount: groupThousands(MAX_VALUE_USD),
+  amount: groupThousands(MAX_REFERRAL_VALUE_USD),
 });
 
 /** Accepts an amount as typed, and outputs whole dollars or null. */
-const dollarsSchema = z.pipe(
-  z.pipe(z.string(), z.transform(parseDollars)),
-  z.nullable(
+const dollarsSchema = z
+  .string()
+  .transform(parseDollars)
+  .pipe(
     z
-      .number(t('referralForm.valueInvalid'))
-      .check(z.maximum(MAX_VALUE_USD, valueTooLargeMessage)),
-  ),
-);
+      .number({message: t('referralForm.valueInvalid')})
+      .max(MAX_REFERRAL_VALUE_USD, valueTooLargeMessage)
+      .nullable(),
+  );
 
 /** `today` is the league date, as `YYYY-MM-DD`. */
 export function createReferralSchema(today: string) {
   return z.object({
-    receiverId: z
-      .string()
-      .check(z.minLength(1, t('referralForm.receiverRequired'))),
+    receiverId: z.string().min(1, t('referralForm.receiverRequired')),
     contactDescription: createRequiredTextSchema(
-      DESCRIPTION_MAX_LENGTH,
+      REFERRAL_DESCRIPTION_MAX_LENGTH,
       t('referralForm.descriptionRequired'),
     ),
-    note: createTextSchema(NOTE_MAX_LENGTH),
+    note: createTextSchema(REFERRAL_NOTE_MAX_LENGTH),
     estValueUsd: dollarsSchema,
     referredOn: z
       .string()
-      .check(z.refine(date => date <= today, t('referralForm.dateInFuture'))),
+      .refine(date => date <= today, t('referralForm.dateInFuture')),
   });
 }
 

@@ -1,22 +1,22 @@
-import * as z from 'zod/mini';
+import {z} from 'zod/v3';
+import {
+  COURSE_ADDRESS_MAX_LENGTH,
+  COURSE_NAME_MAX_LENGTH,
+  FORMAT_NOTE_MAX_LENGTH,
+  ROUND_NOTES_MAX_LENGTH,
+} from '../../constants/limits';
 import type {Round} from '../../services/types';
 import {isDeadlineAfterTeeTime} from '../helpers/roundSchedule';
 import {t} from '../i18n';
 import {createRequiredTextSchema, createTextSchema} from './fields';
 
-const COURSE_NAME_MAX_LENGTH = 100;
-const COURSE_ADDRESS_MAX_LENGTH = 200;
-const FORMAT_NOTE_MAX_LENGTH = 100;
-const NOTES_MAX_LENGTH = 1000;
-export const MAX_WEEK_COUNT = 52;
-
-export const ROUND_FORMATS: Round['format'][] = [
+export const ROUND_FORMATS = [
   'scramble',
   'best_ball',
   'stroke',
   'stableford',
   'other',
-];
+] as const satisfies Round['format'][];
 
 export const roundSchema = z
   .object({
@@ -31,13 +31,11 @@ export const roundSchema = z
     rsvpDeadline: z.string(),
     /** 1 for a round that does not repeat. */
     weekCount: z.number(),
-    notes: createTextSchema(NOTES_MAX_LENGTH),
+    notes: createTextSchema(ROUND_NOTES_MAX_LENGTH),
   })
-  .check(
-    z.refine(values => !isDeadlineAfterTeeTime(values), {
-      path: ['rsvpDeadline'],
-      error: t('roundForm.deadlineAfterTeeTime'),
-    }),
-  );
+  .refine(values => !isDeadlineAfterTeeTime(values), {
+    path: ['rsvpDeadline'],
+    message: t('roundForm.deadlineAfterTeeTime'),
+  });
 
 export type RoundFormValues = z.infer<typeof roundSchema>;

@@ -20,7 +20,7 @@ import {useAttendance} from '../../../utils/hooks/useAttendance';
 import {useLeagueClock} from '../../../utils/hooks/useLeague';
 import {useRound} from '../../../utils/hooks/useRounds';
 import {t} from '../../../utils/i18n';
-import {appendRoundDate} from '../roundTitle';
+import {appendRoundDate} from '../../../utils/helpers/roundTitle';
 import {AttendanceChecklist} from './components/AttendanceChecklist';
 
 function SectionSkeleton() {

@@ -11,7 +11,7 @@ import {isUnplayed} from '../../../utils/helpers/rounds';
 import {useRoundRsvps} from '../../../utils/hooks/useAdminRounds';
 import {useRound} from '../../../utils/hooks/useRounds';
 import {t} from '../../../utils/i18n';
-import {appendRoundDate} from '../roundTitle';
+import {appendRoundDate} from '../../../utils/helpers/roundTitle';
 import {DiscardDraftButton} from './components/DiscardDraftButton';
 import {PairingEditor} from './components/PairingEditor';
 import {PairingsSkeleton} from './components/PairingsSkeleton';

@@ -1,12 +1,13 @@
 import {useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {TextField} from '../../../components/fields/TextField';
+import {
+  REFERRAL_DESCRIPTION_MAX_LENGTH,
+  REFERRAL_NOTE_MAX_LENGTH,
+} from '../../../constants/limits';
 import {formatTypedDollars} from '../../../utils/helpers/dollars';
 import {t} from '../../../utils/i18n';
-import {
-  DESCRIPTION_MAX_LENGTH,
-  NOTE_MAX_LENGTH,
-} from '../../../utils/validation/referralSchema';
+import {} from '../../../utils/validation/referralSchema';
 import type {ReferralFormControl} from '../useReferralForm';
 import {ReferralDateField} from './ReferralDateField';
 
@@ -29,7 +30,7 @@ export function ReferralDetailFields({
         name="contactDescription"
         label={t('referralForm.description')}
         placeholder={t('referralForm.descriptionPlaceholder')}
-        characterLimit={DESCRIPTION_MAX_LENGTH}
+        characterLimit={REFERRAL_DESCRIPTION_MAX_LENGTH}
         multiline
       />
       <TextField
@@ -37,7 +38,7 @@ export function ReferralDetailFields({
         name="note"
         label={t('referralForm.note')}
         placeholder={t('referralForm.notePlaceholder')}
-        characterLimit={NOTE_MAX_LENGTH}
+        characterLimit={REFERRAL_NOTE_MAX_LENGTH}
         isOptional
         multiline
       />

@@ -1,9 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
 import {Badge} from '../../../components/Badge';
 import {MemberRow} from '../../../components/Row';
 import type {MemberSummary} from '../../../services/types';
 import {describeCompany} from '../../../utils/helpers/memberDisplay';
 import {useDirectory} from '../../../utils/hooks/useDirectory';
+import {useMemberLink} from '../../../utils/hooks/useMemberLink';
 import {useProfile} from '../../../utils/hooks/useProfile';
 import {t} from '../../../utils/i18n';
 
@@ -20,14 +20,13 @@ export function GroupMemberRow({
   subtitle = describeCompany(member),
   isUpcomingPartner = false,
 }: GroupMemberRowProps) {
-  const navigation = useNavigation();
+  const openMember = useMemberLink(member);
   const isMe = useProfile().id === member.id;
   const directoryEntry = useDirectory().data?.find(
     entry => entry.id === member.id,
   );
   const isNewToMe =
     isUpcomingPartner && !isMe && directoryEntry?.sharedRoundCount === 0;
-  const isListed = member.status === 'active' && member.name !== '';
   return (
     <MemberRow
       member={member}
@@ -36,11 +35,7 @@ export function GroupMemberRow({
       accessory={
         isNewToMe && <Badge tone="info" label={t('groups.newToYou')} />
       }
-      onPress={
-        isListed
-          ? () => navigation.navigate('MemberDetail', {memberId: member.id})
-          : undefined
-      }
+      onPress={openMember}
     />
   );
 }

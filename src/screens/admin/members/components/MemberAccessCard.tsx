@@ -9,7 +9,7 @@ import {formatPhone} from '../../../../utils/helpers/phoneNumbers';
 import {useUpdateMember} from '../../../../utils/hooks/useAdminMembers';
 import {t} from '../../../../utils/i18n';
 import {showErrorToast, showSuccessToast} from '../../../../utils/toasts';
-import {ConfirmedActionRow} from '../../ConfirmedActionRow';
+import {ConfirmedActionRow} from '../../../../components/ConfirmedActionRow';
 
 const ACTIONS = {
   grantAdmin: {icon: 'admin', tone: 'info', changes: {isAdmin: true}},

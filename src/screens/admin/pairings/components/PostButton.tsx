@@ -11,7 +11,6 @@ import {
 } from '../../../../utils/hooks/usePairings';
 import {t} from '../../../../utils/i18n';
 import type {PairingDraftView} from '../usePairingDraft';
-import {ConflictSheet} from './ConflictSheet';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
@@ -78,9 +77,17 @@ export function PostButton({
         />
       )}
       {isPairingsConflict(mutation.error) && (
-        <ConflictSheet
-          onPostDraft={() => postDraft(round.pairingsVersion)}
-          onLoadPosted={loadPostedPairings}
+        <ConfirmSheet
+          icon="warning"
+          title={t('pairings.conflictTitle')}
+          message={t('pairings.conflictMessage')}
+          confirmLabel={t('pairings.postDraft')}
+          cancelLabel={t('discard.cancel')}
+          alternative={{
+            label: t('pairings.loadPosted'),
+            onPress: loadPostedPairings,
+          }}
+          onConfirm={() => postDraft(round.pairingsVersion)}
           onClose={mutation.reset}
         />
       )}

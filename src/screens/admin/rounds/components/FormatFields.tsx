@@ -18,10 +18,10 @@ export function FormatFields({control}: {control: Control<RoundFormValues>}) {
   const label = t('roundDetail.format');
   return (
     <>
-      {/* The note names the chosen format, whose chip may be scrolled out of view. */}
-      <FieldFrame label={label} labelNote={t(`formats.${field.value}`)}>
+      <FieldFrame label={label}>
         <ChipGroup
           accessibilityLabel={label}
+          isWrapped
           options={OPTIONS}
           value={field.value}
           onChange={field.onChange}

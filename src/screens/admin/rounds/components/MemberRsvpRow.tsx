@@ -2,7 +2,9 @@ import {Badge} from '../../../../components/Badge';
 import {MemberRow} from '../../../../components/Row';
 import type {Round, Schemas} from '../../../../services/types';
 import {describeCompany} from '../../../../utils/helpers/memberDisplay';
+import {formatPhone} from '../../../../utils/helpers/phoneNumbers';
 import {findMemberGroup} from '../../../../utils/helpers/rounds';
+import {useAdminMembers} from '../../../../utils/hooks/useAdminMembers';
 import {t} from '../../../../utils/i18n';
 
 const RESPONSE_TONES = {in: 'success', out: 'danger', none: 'neutral'} as const;
@@ -17,9 +19,15 @@ export function MemberRsvpRow({round, rsvp, onPress}: MemberRsvpRowProps) {
   const {member} = rsvp;
   const response = rsvp.response ?? 'none';
   const group = findMemberGroup(round, member.id);
+  // A member who has not added a name yet is known to the admin by their number.
+  const adminMembers = useAdminMembers().data;
+  const phone = member.name
+    ? undefined
+    : adminMembers?.find(({id}) => id === member.id)?.phone;
   return (
     <MemberRow
       member={member}
+      title={phone && formatPhone(phone)}
       subtitle={
         group
           ? t('groups.number', {number: group.number})

@@ -5,14 +5,12 @@ import {AppText} from '../../../../components/AppText';
 import {PickerField} from '../../../../components/fields/PickerField';
 import {Icon} from '../../../../components/Icon';
 import {Sheet} from '../../../../components/Sheet';
+import {MAX_WEEK_COUNT} from '../../../../constants/limits';
 import {formatDay, getLeagueDate} from '../../../../utils/helpers/leagueTime';
 import {getSeriesEndDate} from '../../../../utils/helpers/roundSchedule';
 import {useLeagueClock} from '../../../../utils/hooks/useLeague';
 import {t} from '../../../../utils/i18n';
-import {
-  MAX_WEEK_COUNT,
-  type RoundFormValues,
-} from '../../../../utils/validation/roundSchema';
+import {type RoundFormValues} from '../../../../utils/validation/roundSchema';
 
 const WEEK_COUNTS = Array.from(
   {length: MAX_WEEK_COUNT},

@@ -11,7 +11,7 @@ import {useLeagueClock} from '../../../../utils/hooks/useLeague';
 import {t} from '../../../../utils/i18n';
 import {showErrorToast, showSuccessToast} from '../../../../utils/toasts';
 import {describeDeadline} from '../../../rounds/roundText';
-import {ConfirmedActionRow} from '../../ConfirmedActionRow';
+import {ConfirmedActionRow} from '../../../../components/ConfirmedActionRow';
 import {AdminRoundCard} from './AdminRoundCard';
 
 function CancelRoundRow({round}: {round: Round}) {

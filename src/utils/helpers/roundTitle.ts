@@ -1,5 +1,5 @@
 import type {Round} from '../../services/types';
-import {formatDate} from '../../utils/helpers/leagueTime';
+import {formatDate} from './leagueTime';
 
 /** Returns "Attendance · May 6", or only `title` until `round` has loaded. */
 export function appendRoundDate(

@@ -1,16 +1,16 @@
 import {useState} from 'react';
 import {ActivityIndicator} from 'react-native';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import type {IllustratedMessageProps} from '../../components/EmptyState';
-import {MenuRow} from '../../components/Row';
-import {usePalette} from '../../utils/hooks/usePalette';
-import {t} from '../../utils/i18n';
+import {ConfirmSheet} from './ConfirmSheet';
+import type {IllustratedMessageProps} from './EmptyState';
+import {MenuRow} from './Row';
+import {usePalette} from '../utils/hooks/usePalette';
+import {t} from '../utils/i18n';
 
 interface ConfirmedActionRowProps extends IllustratedMessageProps {
   /** Labels both the row and the sheet's confirm button. */
   label: string;
   cancelLabel?: string;
-  isPending: boolean;
+  isPending?: boolean;
   onConfirm: () => void;
 }
 
