@@ -1,5 +1,4 @@
 import './global.css';
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {NavigationContainer} from '@react-navigation/native';
 import {focusManager, QueryClientProvider} from '@tanstack/react-query';
 import {useEffect} from 'react';
@@ -12,6 +11,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {ErrorFallback} from './src/components/ErrorFallback';
+import {SheetHost} from './src/components/SheetHost';
 import {ToastHost} from './src/components/ToastHost';
 import {DeviceContext} from './src/device/DeviceContext';
 import type {DeviceServices} from './src/device/DeviceServices';
@@ -40,9 +40,9 @@ function SessionRoot() {
       client={session?.queryClient ?? signedOutQueryClient}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
-        <BottomSheetModalProvider>
+        <SheetHost>
           <RootNavigator />
-        </BottomSheetModalProvider>
+        </SheetHost>
       </NavigationContainer>
     </QueryClientProvider>
   );

@@ -24,9 +24,10 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
   ],
-  // Each of these libraries has native code, and publishes the mock that replaces it under Jest.
   moduleNameMapper: {
-    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/mock',
+    // The entry point that Metro uses. In the CommonJS build, worklets capture whole modules.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    // These two libraries have native code, and publish the mock that replaces it under Jest.
     '^@react-native-async-storage/async-storage$':
       '@react-native-async-storage/async-storage/jest',
     '^react-native-keyboard-controller$':

@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {View} from 'react-native';
 import {t} from '../utils/i18n';
 import {Button} from './Button';
@@ -23,9 +24,15 @@ export function ConfirmSheet({
   tone = 'warning',
   ...messageProps
 }: ConfirmSheetProps) {
+  const isConfirmedRef = useRef(false);
+
   function confirmAction() {
-    onClose();
-    onConfirm();
+    // The buttons stay on screen while the sheet closes.
+    if (!isConfirmedRef.current) {
+      isConfirmedRef.current = true;
+      onClose();
+      onConfirm();
+    }
   }
 
   return (

@@ -9,6 +9,7 @@ import {RowCardSlice} from './Card';
 import {EmptyState} from './EmptyState';
 import {SearchField} from './fields/SearchField';
 import {IconButton} from './IconButton';
+import {ContentInsetsContext} from './layout/insets';
 import {ScreenList} from './layout/ScreenList';
 import {TitleBar} from './layout/TitleBar';
 import {QueryContent, type Loadable} from './QueryContent';
@@ -61,41 +62,44 @@ export function MemberPicker({
             onChange={setSearchText}
           />
         </View>
-        <QueryContent
-          query={membersQuery}
-          skeleton={<RowListSkeleton />}
-          errorTitle={t('memberSearch.errorTitle')}>
-          {() => (
-            <ScreenList
-              data={matches}
-              scrollResetKey={searchText}
-              keyExtractor={member => member.id}
-              onRefresh={membersQuery.refetch}
-              renderItem={({item, index}) => (
-                <RowCardSlice index={index} rowCount={matches.length}>
-                  <MemberRow
-                    member={item}
-                    subtitle={describeBusiness(item)}
-                    hasChevron={false}
-                    onPress={() => onSelect(item)}
+        {/* The picker covers the footer or tab bar of the screen that opened it. */}
+        <ContentInsetsContext value={{}}>
+          <QueryContent
+            query={membersQuery}
+            skeleton={<RowListSkeleton />}
+            errorTitle={t('memberSearch.errorTitle')}>
+            {() => (
+              <ScreenList
+                data={matches}
+                scrollResetKey={searchText}
+                keyExtractor={member => member.id}
+                onRefresh={membersQuery.refetch}
+                renderItem={({item, index}) => (
+                  <RowCardSlice index={index} rowCount={matches.length}>
+                    <MemberRow
+                      member={item}
+                      subtitle={describeBusiness(item)}
+                      hasChevron={false}
+                      onPress={() => onSelect(item)}
+                    />
+                  </RowCardSlice>
+                )}
+                emptyState={
+                  <EmptyState
+                    icon="search"
+                    tone="neutral"
+                    title={t('memberSearch.emptyTitle')}
+                    message={
+                      searchText
+                        ? t('memberSearch.noMatchMessage')
+                        : t('memberSearch.noMembersMessage')
+                    }
                   />
-                </RowCardSlice>
-              )}
-              emptyState={
-                <EmptyState
-                  icon="search"
-                  tone="neutral"
-                  title={t('memberSearch.emptyTitle')}
-                  message={
-                    searchText
-                      ? t('memberSearch.noMatchMessage')
-                      : t('memberSearch.noMembersMessage')
-                  }
-                />
-              }
-            />
-          )}
-        </QueryContent>
+                }
+              />
+            )}
+          </QueryContent>
+        </ContentInsetsContext>
       </View>
     </Modal>
   );

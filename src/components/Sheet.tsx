@@ -7,6 +7,7 @@ import {
 import {useEffect, useRef, type ReactNode} from 'react';
 import {BackHandler, Keyboard, Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {registerOpenSheet} from '../store/sheetStore';
 import {usePalette} from '../utils/hooks/usePalette';
 import {t} from '../utils/i18n';
 import {AppText} from './AppText';
@@ -39,6 +40,7 @@ export function Sheet({title, onClose, children}: SheetProps) {
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
+    return registerOpenSheet();
   }, []);
 
   useEffect(() => {
@@ -80,7 +82,7 @@ export function Sheet({title, onClose, children}: SheetProps) {
       <BottomSheetScrollView>
         <View
           role="dialog"
-          aria-modal
+          collapsable={false}
           aria-label={title}
           onAccessibilityEscape={onClose}
           className="gap-3 px-5 pt-2"

@@ -34,18 +34,12 @@ interface TabItemProps {
 function TabItem({name, isSelected, pendingCount, onPress}: TabItemProps) {
   const {icon, label, selectedWidth} = TABS[name];
   // withTiming jumps to its end value when Reduce Motion is on.
-  const widthStyle = useAnimatedStyle(
-    () => ({
-      minWidth: MIN_ITEM_WIDTH,
-      flexShrink: 1,
-      flexBasis: withTiming(
-        isSelected ? selectedWidth : MIN_ITEM_WIDTH,
-        TIMING,
-      ),
-      flexGrow: withTiming(isSelected ? 0 : 1, TIMING),
-    }),
-    [isSelected, selectedWidth],
-  );
+  const widthStyle = useAnimatedStyle(() => ({
+    minWidth: MIN_ITEM_WIDTH,
+    flexShrink: 1,
+    flexBasis: withTiming(isSelected ? selectedWidth : MIN_ITEM_WIDTH, TIMING),
+    flexGrow: withTiming(isSelected ? 0 : 1, TIMING),
+  }));
   return (
     <Animated.View style={widthStyle}>
       <Pressable

@@ -28,7 +28,10 @@ export function toApiError(error: unknown): ApiError {
   }
   if (!error.response) {
     const isTimeout =
-      error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
+      error.code === 'ECONNABORTED' ||
+      error.code === 'ETIMEDOUT' ||
+      // Android reports OkHttp's call timeout as a network error with this text.
+      error.request?.response === 'timeout';
     return isTimeout
       ? new ApiError(t('errors.timeout'), 'timeout')
       : createOfflineError();

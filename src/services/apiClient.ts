@@ -5,7 +5,7 @@ import {t} from '../utils/i18n';
 import {showErrorToast} from '../utils/toasts';
 import {createOfflineError, toApiError} from './ApiError';
 
-const TIMEOUT_MS = 10_000;
+export const TIMEOUT_MS = 10_000;
 
 /** Every request goes through this client, and every failure leaves it as an ApiError. */
 export const apiClient = axios.create({timeout: TIMEOUT_MS});

@@ -75,6 +75,8 @@ export function openEventSocket(options: EventSocketOptions): () => void {
   connectSocket();
   return () => {
     clearTimeout(reconnectTimer);
+    // Android ignores `close` during the handshake.
+    socket.onopen = () => socket.close();
     socket.onmessage = null;
     socket.onclose = null;
     socket.close();

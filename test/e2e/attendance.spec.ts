@@ -1,7 +1,8 @@
+import {openAdminList} from './support/adminForms';
 import type {Schemas} from '../../src/services/types';
 import {expect, getButton, test} from './support/fixtures';
 import {ADMIN, getInstantInHours} from './support/League';
-import {openRoundList, PLAYER_NAMES} from './support/pairings';
+import {PLAYER_NAMES} from './support/pairings';
 
 test('saving attendance completes the round and credits those who played', async ({
   league,
@@ -14,7 +15,7 @@ test('saving attendance completes the round and credits those who played', async
   });
   await league.postPairings(round, [members.slice(0, 3)]);
   const page = await signIn(ADMIN);
-  await openRoundList(page, 'Attendance');
+  await openAdminList(page, 'Attendance');
   await getButton(page, /Willow Creek.*To save/).click();
 
   await page.getByRole('checkbox', {name: 'Beth Lindgren'}).click();

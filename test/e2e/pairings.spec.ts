@@ -1,3 +1,4 @@
+import {openAdminList} from './support/adminForms';
 import type {Round} from '../../src/services/types';
 import {
   expect,
@@ -7,12 +8,7 @@ import {
   test,
 } from './support/fixtures';
 import {ADMIN, type League} from './support/League';
-import {
-  buildGroup,
-  getPlayer,
-  openRoundList,
-  PLAYER_NAMES,
-} from './support/pairings';
+import {buildGroup, getPlayer, PLAYER_NAMES} from './support/pairings';
 
 const FOURSOME = PLAYER_NAMES.slice(0, 4);
 const TWOSOME = PLAYER_NAMES.slice(4);
@@ -46,7 +42,7 @@ test('check 5: posting pairings', async ({league, signIn}) => {
     phones.push({name: member.name, memberPage});
   }
   const page = await signIn(ADMIN);
-  await openRoundList(page, 'Pairings');
+  await openAdminList(page, 'Pairings');
   await getButton(page, /Willow Creek/).click();
 
   await buildGroup(page, 1, FOURSOME);
@@ -72,7 +68,7 @@ test('check 5: posting pairings', async ({league, signIn}) => {
 test('check 6: oversized group', async ({league, signIn}) => {
   await createRoundWithPlayers(league);
   const page = await signIn(ADMIN);
-  await openRoundList(page, 'Pairings');
+  await openAdminList(page, 'Pairings');
   await getButton(page, /Willow Creek/).click();
   await buildGroup(page, 1, FOURSOME);
 
@@ -89,7 +85,7 @@ test('a conflicting post keeps the draft, which can then replace the posted grou
 }) => {
   const {round, members} = await createRoundWithPlayers(league);
   const page = await signIn(ADMIN);
-  await openRoundList(page, 'Pairings');
+  await openAdminList(page, 'Pairings');
   await getButton(page, /Willow Creek/).click();
   await buildGroup(page, 1, FOURSOME);
   await buildGroup(page, 2, TWOSOME);
@@ -108,7 +104,7 @@ test('suggested groups are posted and shared as a tee sheet', async ({
 }) => {
   await createRoundWithPlayers(league);
   const page = await signIn(ADMIN);
-  await openRoundList(page, 'Pairings');
+  await openAdminList(page, 'Pairings');
   await getButton(page, /Willow Creek/).click();
 
   await getButton(page, 'Suggest').click();

@@ -2,11 +2,10 @@ import {screen} from '@testing-library/react-native';
 import {
   ADMIN,
   buildAdminMember,
-  confirmAction,
   openAdminMembers,
 } from '../support/adminRoster';
 import {api, buildError, listRequestBodies} from '../support/fakeApi';
-import {pressControl, typeText} from '../support/renderApp';
+import {confirmAction, pressControl, typeText} from '../support/renderApp';
 
 const daniel = buildAdminMember();
 const beth = buildAdminMember({

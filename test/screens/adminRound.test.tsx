@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import type {Round} from '../../src/services/types';
-import {confirmAction, openAdminRounds} from '../support/adminRoster';
+import {openAdminRounds} from '../support/adminRoster';
 import {buildMember, buildPostedRound} from '../support/factories';
 import {
   api,
@@ -8,7 +8,12 @@ import {
   listRequestBodies,
   listRequests,
 } from '../support/fakeApi';
-import {advanceTime, pressControl, typeText} from '../support/renderApp';
+import {
+  confirmAction,
+  advanceTime,
+  pressControl,
+  typeText,
+} from '../support/renderApp';
 
 const QUERY_RETRY_DELAY_MS = 1000;
 

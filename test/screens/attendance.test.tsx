@@ -8,13 +8,12 @@ import {
   grace,
   listIds,
   openAdminMenu,
-  publishRoundsChange,
   serveRound,
   withGroups,
 } from '../support/adminPairings';
 import {buildMember, buildRound} from '../support/factories';
 import {api, listRequestBodies} from '../support/fakeApi';
-import {pressControl} from '../support/renderApp';
+import {publishRoundsChange, pressControl} from '../support/renderApp';
 
 const round = withGroups(
   buildRound({date: '2027-05-10', teeTime: '2027-05-10T14:00:00Z'}),

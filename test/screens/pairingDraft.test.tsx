@@ -11,14 +11,17 @@ import {
   listIds,
   openPairings,
   pressPlayer,
-  publishRoundsChange,
   serveRound,
   startGroup,
   withGroups,
 } from '../support/adminPairings';
 import {buildMember, buildRound} from '../support/factories';
 import {api, listRequests} from '../support/fakeApi';
-import {pressControl, typeText} from '../support/renderApp';
+import {
+  publishRoundsChange,
+  pressControl,
+  typeText,
+} from '../support/renderApp';
 
 const round = buildRound();
 const suggestPath = `/admin/rounds/${round.id}/pairings/suggest`;

@@ -9,27 +9,21 @@ import {
   serveLeague,
 } from '../support/fakeApi';
 import {createFakeDevice, type FakeDevice} from '../support/fakeDevice';
-import {FakeWebSocket} from '../support/FakeWebSocket';
 import {
   advanceTime,
   launchApp,
   launchSignedIn,
   pressControl,
-  pressSheetButton,
+  publishRoundsChange,
+  confirmAction,
   typeText,
 } from '../support/renderApp';
 
 const round = buildRound();
 
-async function refetchRounds() {
-  FakeWebSocket.getLatest().receiveFrame({type: 'changed', resource: 'rounds'});
-  await advanceTime(1000);
-}
-
 async function signOut() {
   await pressControl('Open your profile');
-  await pressControl('Sign out');
-  await pressSheetButton('Sign out');
+  await confirmAction('Sign out');
 }
 
 async function restartOffline(device: FakeDevice) {
@@ -57,7 +51,7 @@ test('a 401 signs the member out', async () => {
     .onGet('/rounds')
     .reply(401, buildError('not_signed_in', 'Please sign in again.'));
 
-  await refetchRounds();
+  await publishRoundsChange();
 
   expect(screen.getByRole('heading', {name: 'Sign in'})).toBeVisible();
   expect(await device.tokenStorage.read()).toBeNull();
@@ -70,7 +64,7 @@ test.each(['timeout', 'networkError'] as const)(
     api.resetHandlers();
     api.onAny()[failure]();
 
-    await refetchRounds();
+    await publishRoundsChange();
 
     expect(screen.getByText(round.courseName)).toBeVisible();
     expect(screen.getByText('Offline')).toBeVisible();
@@ -82,7 +76,7 @@ test('the Offline bar clears once the server answers again', async () => {
   await launchSignedIn(profile);
   api.resetHandlers();
   api.onAny().networkError();
-  await refetchRounds();
+  await publishRoundsChange();
 
   api.resetHandlers();
   serveLeague({profile});
@@ -91,12 +85,23 @@ test('the Offline bar clears once the server answers again', async () => {
   expect(screen.queryByText('Offline')).toBeNull();
 });
 
+test('a 5xx over cached rounds keeps them and asks to retry', async () => {
+  await launchSignedIn(serveLeague({rounds: [round]}));
+  api.onGet('/rounds').reply(502);
+
+  await publishRoundsChange();
+  await advanceTime(1500);
+
+  expect(screen.getByText(round.courseName)).toBeVisible();
+  expect(screen.getByText(/Something went wrong on our end/)).toBeOnTheScreen();
+});
+
 test('a route that gets no reply is retried with a pause', async () => {
   await launchSignedIn(serveLeague());
   api.onGet('/rounds').networkError();
   const requestCount = listRequests('GET /rounds').length;
 
-  await refetchRounds();
+  await publishRoundsChange();
   await advanceTime(3000);
 
   expect(listRequests('GET /rounds')).toHaveLength(requestCount + 1);
@@ -136,7 +141,7 @@ test('a reply in flight at sign-out never reaches the next member', async () => 
   const device = await launchSignedIn(serveLeague());
   const lateReply = createDeferredReply();
   api.onGet('/rounds').reply(() => lateReply.promise);
-  await refetchRounds();
+  await publishRoundsChange();
   await signOut();
 
   const member = serveLeague({profile: buildProfile({name: 'Tom Becker'})});
@@ -157,7 +162,7 @@ test('Try again after a crash discards the reply that caused it', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   await launchSignedIn(serveLeague());
   api.onGet('/rounds').reply(200, [{...round, groups: null}]);
-  await refetchRounds();
+  await publishRoundsChange();
   api.onGet('/rounds').reply(200, [round]);
 
   await pressControl('Try again');

@@ -91,3 +91,16 @@ test('resend is offered only after 30 seconds', async () => {
 
   expect(screen.getByRole('button', {name: 'Resend code'})).toBeVisible();
 });
+
+test('a resend clears the code whose attempts are used up', async () => {
+  api
+    .onPost('/auth/verify')
+    .reply(429, buildError('code_attempts_used', 'Ask for a new code.'));
+  await requestCode();
+  await typeText('6-digit code', '111111');
+  await advanceTime(30_000);
+
+  await pressControl('Resend code');
+
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});

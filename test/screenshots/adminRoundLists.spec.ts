@@ -1,6 +1,6 @@
+import {openAdminList} from '../e2e/support/adminForms';
 import {expect, enterCode, requestCode, test} from '../e2e/support/fixtures';
 import {ADMIN} from '../e2e/support/League';
-import {openRoundList} from '../e2e/support/pairings';
 import {captureScreen} from './capture';
 import {failRequests, stallRequests} from './states';
 
@@ -31,7 +31,7 @@ for (const {row, name} of LISTS) {
       await interceptRequests(page, /^\/rounds$/);
       await requestCode(page, ADMIN.phone);
       await enterCode(page, league, ADMIN);
-      await openRoundList(page, row);
+      await openAdminList(page, row);
       await expect(page.getByRole(role, {name: label})).toBeVisible();
       await captureScreen(page, `${name}-${state}`);
     });

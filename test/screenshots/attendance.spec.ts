@@ -1,6 +1,6 @@
+import {openAdminList} from '../e2e/support/adminForms';
 import {expect, getButton, getVisibleText, test} from '../e2e/support/fixtures';
 import {ADMIN, getInstantInHours} from '../e2e/support/League';
-import {openRoundList} from '../e2e/support/pairings';
 import {captureScreen, scrollToEnd} from './capture';
 import {failRequests, stallRequests} from './states';
 
@@ -18,7 +18,7 @@ test.describe('demo league', () => {
 
   test('taking attendance', async ({signIn}) => {
     const page = await signIn(ADMIN);
-    await openRoundList(page, 'Attendance');
+    await openAdminList(page, 'Attendance');
     await expect(getButton(page, /To save$/)).toBeVisible();
     await captureScreen(page, 'attendance-rounds');
     await getButton(page, /To save$/).click();
@@ -58,7 +58,7 @@ test('a correction with long names and a former member', async ({
     });
   }
   const page = await signIn(ADMIN);
-  await openRoundList(page, 'Attendance');
+  await openAdminList(page, 'Attendance');
   await getButton(page, /Willow Creek/).click();
   await expect(getVisibleText(page, 'Former member')).toBeVisible();
   await captureScreen(page, 'attendance-correction');
@@ -66,7 +66,7 @@ test('a correction with long names and a former member', async ({
 
 test('states without players', async ({league, signIn}) => {
   const page = await signIn(ADMIN);
-  await openRoundList(page, 'Attendance');
+  await openAdminList(page, 'Attendance');
   await expect(getVisibleText(page, 'No rounds played yet')).toBeVisible();
   await captureScreen(page, 'attendance-rounds-empty');
   const round = await league.createRound(getPastTimes());
@@ -76,7 +76,7 @@ test('states without players', async ({league, signIn}) => {
   await page.unrouteAll();
   await failRequests(page, ATTENDANCE_PATH);
   await page.reload();
-  await openRoundList(page, 'Attendance');
+  await openAdminList(page, 'Attendance');
   await getButton(page, /Willow Creek/).click();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'attendance-error');

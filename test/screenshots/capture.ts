@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 
 const PHONE = {
   viewport: {width: 390, height: 844},
@@ -51,7 +51,26 @@ function waitForStableLayout(page: Page) {
   );
 }
 
-/** Writes the page to screenshots/<variant>/<name>.png, for each of VARIANTS. */
+/** Lists the visible controls that have no label or are under 44 points in either dimension. */
+function listInaccessibleControls(page: Page) {
+  const selector =
+    'button, input:not([type=date], [type=time]), textarea, [role=radio], [role=tab], [role=switch], [role=checkbox], [role=link], [role=option]';
+  return page
+    .locator('#root')
+    .locator(selector)
+    .filter({visible: true})
+    .evaluateAll(controls =>
+      controls.flatMap(control => {
+        const {width, height} = control.getBoundingClientRect();
+        const label = control.getAttribute('aria-label') ?? control.textContent;
+        return label && Math.min(width, height) >= 43.5
+          ? []
+          : [`"${label}" is ${width}x${height}`];
+      }),
+    );
+}
+
+/** Checks the page's controls, and writes it to screenshots/<variant>/<name>.png, for each of VARIANTS. */
 export async function captureScreen(page: Page, name: string) {
   const devTools = await page.context().newCDPSession(page);
   for (const {directory, colorScheme, viewport, insets} of VARIANTS) {
@@ -66,6 +85,7 @@ export async function captureScreen(page: Page, name: string) {
     await page.screenshot({path: `screenshots/${directory}/${name}.png`});
     await largeTextStyle?.evaluate(element => (element as Element).remove());
   }
+  expect.soft(await listInaccessibleControls(page), name).toEqual([]);
 }
 
 export async function scrollToEnd(page: Page) {

@@ -1,11 +1,7 @@
+import {openAdminList} from '../e2e/support/adminForms';
 import {expect, getButton, getVisibleText, test} from '../e2e/support/fixtures';
 import {ADMIN, getInstantInHours} from '../e2e/support/League';
-import {
-  buildGroup,
-  getPlayer,
-  openRoundList,
-  PLAYER_NAMES,
-} from '../e2e/support/pairings';
+import {buildGroup, getPlayer, PLAYER_NAMES} from '../e2e/support/pairings';
 import {captureScreen, scrollToEnd} from './capture';
 import {failRequests, stallRequests} from './states';
 
@@ -67,7 +63,7 @@ test('long names and a conflict', async ({league, signIn}) => {
   const round = await league.createRound();
   await league.setRsvps(round, members);
   const page = await signIn(ADMIN);
-  await openRoundList(page, 'Pairings');
+  await openAdminList(page, 'Pairings');
   await getButton(page, /Willow Creek/).click();
   await getPlayer(page, LONG_NAME).click();
   await captureScreen(page, 'pairings-long-text-selected');
@@ -91,7 +87,7 @@ test('200 players', async ({league, signIn}) => {
   );
   await league.setRsvps(await league.createRound(), members);
   const page = await signIn(ADMIN);
-  await openRoundList(page, 'Pairings');
+  await openAdminList(page, 'Pairings');
   await getButton(page, /Willow Creek/).click();
   await getButton(page, 'Suggest').click();
   await getButton(page, /^Player \d+, /)
@@ -105,7 +101,7 @@ test('200 players', async ({league, signIn}) => {
 test('a completed round', async ({league, signIn}) => {
   const round = await league.createRound();
   const page = await signIn(ADMIN);
-  await openRoundList(page, 'Pairings');
+  await openAdminList(page, 'Pairings');
   await getButton(page, /Willow Creek/).click();
   await league.callApi(ADMIN, `PATCH /admin/rounds/${round.id}`, {
     teeTime: getInstantInHours(-1),
@@ -122,7 +118,7 @@ test('a completed round', async ({league, signIn}) => {
 
 test('states without groups', async ({league, signIn}) => {
   const page = await signIn(ADMIN);
-  await openRoundList(page, 'Pairings');
+  await openAdminList(page, 'Pairings');
   await expect(getVisibleText(page, 'No rounds to pair')).toBeVisible();
   await captureScreen(page, 'pairing-rounds-empty');
   const round = await league.createRound();
@@ -132,7 +128,7 @@ test('states without groups', async ({league, signIn}) => {
   await page.unrouteAll();
   await failRequests(page, /\/rsvps$/);
   await page.reload();
-  await openRoundList(page, 'Pairings');
+  await openAdminList(page, 'Pairings');
   await getButton(page, /Willow Creek/).click();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'pairings-error');

@@ -2,8 +2,7 @@ import type {MemberSummary, Round, Schemas} from '../../src/services/types';
 import {buildMember, buildProfile} from './factories';
 import {api, serveLeague} from './fakeApi';
 import type {FakeDevice} from './fakeDevice';
-import {FakeWebSocket} from './FakeWebSocket';
-import {advanceTime, launchSignedIn, pressControl} from './renderApp';
+import {launchSignedIn, pressControl} from './renderApp';
 
 export const andre = buildMember({name: 'Andre Walker'});
 export const beth = buildMember({name: 'Beth Lindgren'});
@@ -39,11 +38,6 @@ export function withGroups(round: Round, groups: MemberSummary[][]): Round {
 export function serveRound(round: Round, rsvps: Schemas['MemberRsvp'][]): void {
   api.onGet('/rounds').reply(200, [round]);
   api.onGet(`/admin/rounds/${round.id}/rsvps`).reply(200, rsvps);
-}
-
-export async function publishRoundsChange(): Promise<void> {
-  FakeWebSocket.getLatest().receiveFrame({type: 'changed', resource: 'rounds'});
-  await advanceTime(1000);
 }
 
 export async function openAdminMenu(rounds: Round[]): Promise<FakeDevice> {

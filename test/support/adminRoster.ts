@@ -1,10 +1,9 @@
-import {fireEvent, screen} from '@testing-library/react-native';
 import type {AdminMember} from '../../src/services/adminMemberService';
 import type {Round} from '../../src/services/types';
 import {buildProfile} from './factories';
 import {api, serveLeague} from './fakeApi';
 import type {FakeDevice} from './fakeDevice';
-import {advanceTime, launchSignedIn, pressControl} from './renderApp';
+import {launchSignedIn, pressControl} from './renderApp';
 
 export function buildAdminMember(
   fields: Partial<AdminMember> = {},
@@ -41,11 +40,4 @@ export function openAdminMembers(otherMembers: AdminMember[] = []) {
 
 export function openAdminRounds(rounds: Round[] = []) {
   return openAdminList('Rounds', rounds);
-}
-
-/** Presses the row `label`, then the button of the same name in its confirmation sheet. */
-export async function confirmAction(label: string) {
-  await pressControl(label);
-  fireEvent.press(screen.getAllByRole('button', {name: label}).at(-1)!);
-  await advanceTime(10);
 }

@@ -5,6 +5,7 @@ import {storeSession} from '../../src/services/session';
 import type {Profile} from '../../src/services/types';
 import {useSessionStore} from '../../src/store/sessionStore';
 import {createFakeDevice, type FakeDevice} from './fakeDevice';
+import {FakeWebSocket} from './FakeWebSocket';
 
 const SAFE_AREA_METRICS = {
   frame: {x: 0, y: 0, width: 390, height: 844},
@@ -55,8 +56,14 @@ export async function typeText(label: string, text: string) {
   await advanceTime(10);
 }
 
-/** A sheet renders after its screen, so its button is the last one with `name`. */
-export async function pressSheetButton(name: string | RegExp) {
-  fireEvent.press(screen.getAllByRole('button', {name}).at(-1)!);
-  await advanceTime(10);
+/** Presses the row `label`, then the button of the same name in its confirmation sheet. */
+export async function confirmAction(label: string) {
+  await pressControl(label);
+  await pressControl(label);
+}
+
+/** Sends a change event, and waits for the refetch that it causes. */
+export async function publishRoundsChange() {
+  FakeWebSocket.getLatest().receiveFrame({type: 'changed', resource: 'rounds'});
+  await advanceTime(1000);
 }

@@ -1,4 +1,8 @@
-import {setUpTests} from 'react-native-reanimated';
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+  setUpTests,
+} from 'react-native-reanimated';
 import {installationStorage, memberStorage} from '../../src/services/storage';
 import {useConnectivityStore} from '../../src/store/connectivityStore';
 import {useInstallationStore} from '../../src/store/installationStore';
@@ -8,6 +12,8 @@ import {api} from './fakeApi';
 import {FakeWebSocket} from './FakeWebSocket';
 
 setUpTests();
+// The bottom sheet library causes a Reanimated warning for each of its hooks.
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
 Object.assign(globalThis, {WebSocket: FakeWebSocket});
 
 beforeEach(async () => {

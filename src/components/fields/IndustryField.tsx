@@ -1,5 +1,5 @@
 import {useController, type FieldValues} from 'react-hook-form';
-import {useWindowDimensions, View} from 'react-native';
+import {Keyboard, useWindowDimensions, View} from 'react-native';
 import {Dropdown} from 'react-native-element-dropdown';
 import {GUTTER, MAX_FONT_SCALE} from '../../constants/theme';
 import type {Industry} from '../../services/types';
@@ -67,6 +67,7 @@ export function IndustryField<Values extends FieldValues, Output = Values>({
           valueField="value"
           value={field.value}
           onChange={option => field.onChange(option.value)}
+          onFocus={Keyboard.dismiss}
           renderItem={renderOption}
           renderRightIcon={renderChevron}
           autoScroll={false}

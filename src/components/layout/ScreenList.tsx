@@ -21,6 +21,9 @@ interface ScreenListProps<Item> extends Omit<
   ref?: RefObject<FlashListRef<Item> | null>;
 }
 
+// By default every row that was ever mounted stays mounted for reuse.
+const MAX_RECYCLED_ROW_COUNT = 20;
+
 // A refetch that adds a row at the top must show it, not hold the old first row in position.
 const VISIBLE_POSITION_OPTIONS = {disabled: true};
 
@@ -49,6 +52,7 @@ export function ScreenList<Item>({
     <FlashList
       ref={listRef}
       refreshControl={refreshControl}
+      maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}

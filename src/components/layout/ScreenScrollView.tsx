@@ -5,6 +5,8 @@ import {useRefreshControl, type RefreshHandler} from './useRefreshControl';
 
 interface ScreenScrollViewProps {
   onRefresh?: RefreshHandler;
+  /** Moves the refresh spinner below a bar that floats over the content. */
+  refreshOffset?: number;
   /** Scrolls with the content, outside the gutters. */
   banner?: ReactNode;
   onScroll?: ScrollViewProps['onScroll'];
@@ -13,6 +15,7 @@ interface ScreenScrollViewProps {
 
 export function ScreenScrollView({
   onRefresh,
+  refreshOffset,
   banner,
   onScroll,
   children,
@@ -20,7 +23,7 @@ export function ScreenScrollView({
   const padding = useContentPadding();
   return (
     <ScrollView
-      refreshControl={useRefreshControl(onRefresh)}
+      refreshControl={useRefreshControl(onRefresh, refreshOffset)}
       onScroll={onScroll}
       scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"

@@ -7,6 +7,7 @@ export type RefreshHandler = () => Promise<unknown>;
 /** The spinner follows the member's pull only, not background refetches. */
 export function useRefreshControl(
   onRefresh?: RefreshHandler,
+  topOffset = 0,
 ): ReactElement<RefreshControlProps> | undefined {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const palette = usePalette();
@@ -20,6 +21,7 @@ export function useRefreshControl(
         setIsRefreshing(true);
         onRefresh().finally(() => setIsRefreshing(false));
       }}
+      progressViewOffset={topOffset}
       tintColor={palette.secondary}
       colors={[palette.link]}
       progressBackgroundColor={palette.surface}

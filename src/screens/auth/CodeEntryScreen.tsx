@@ -31,6 +31,11 @@ export function CodeEntryScreen({
     });
   }
 
+  function clearCode() {
+    setCode('');
+    signIn.reset();
+  }
+
   function changeCode(newCode: string) {
     if (signIn.isPending || newCode === code) {
       return;
@@ -71,7 +76,7 @@ export function CodeEntryScreen({
           <Notice tone="danger" message={getErrorMessage(signIn.error)} />
         )}
         <View className="mt-1.5 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-6">
-          <ResendCodeLink phone={phone} />
+          <ResendCodeLink phone={phone} onResent={clearCode} />
           <TextLink
             label={t('codeEntry.changeNumber')}
             onPress={navigation.goBack}

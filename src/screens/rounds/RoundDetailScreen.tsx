@@ -18,7 +18,11 @@ import {useRound} from '../../utils/hooks/useRounds';
 import {t} from '../../utils/i18n';
 import {AddToCalendarButton} from './components/AddToCalendarButton';
 import {MyGroupSection} from './components/MyGroupSection';
-import {RoundBanner, RoundTitleBar} from './components/RoundBanner';
+import {
+  RoundBanner,
+  RoundTitleBar,
+  useTitleBarHeight,
+} from './components/RoundBanner';
 import {RsvpCard} from './components/RsvpCard';
 
 const SKELETON = (
@@ -36,6 +40,7 @@ export function RoundDetailScreen({
   const {roundId} = route.params;
   const roundQuery = useRound(roundId);
   const profile = useProfile();
+  const titleBarHeight = useTitleBarHeight();
   const [isScrolled, setIsScrolled] = useState(false);
   const round = roundQuery.data;
 
@@ -78,6 +83,7 @@ export function RoundDetailScreen({
       <ScreenBody footer={footer}>
         <ScreenScrollView
           banner={banner}
+          refreshOffset={titleBarHeight}
           onScroll={event =>
             setIsScrolled(event.nativeEvent.contentOffset.y !== 0)
           }

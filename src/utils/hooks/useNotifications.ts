@@ -1,3 +1,4 @@
+import {useBottomSheetModal} from '@gorhom/bottom-sheet';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useDevice} from '../../device/DeviceContext';
@@ -51,10 +52,12 @@ export function useDeviceRegistration(): void {
 export function useNotificationTaps(): void {
   const {notifications} = useDevice();
   const navigation = useNavigation();
+  const {dismissAll: dismissSheets} = useBottomSheetModal();
 
   useEffect(
     () =>
       notifications.subscribeToTaps(({kind, roundId}) => {
+        dismissSheets();
         if (roundId) {
           navigation.navigate('RoundDetail', {roundId});
         } else if (kind === 'referral_received') {
@@ -65,6 +68,6 @@ export function useNotificationTaps(): void {
           );
         }
       }),
-    [navigation, notifications],
+    [dismissSheets, navigation, notifications],
   );
 }

@@ -59,6 +59,9 @@ export function useRound(roundId: string): Loadable<Round> {
   const roundQuery = useQuery({
     ...getRoundQueryOptions(roundId),
     enabled: !upcomingRound,
+    // Keeps an open form mounted when league midnight takes its round off the upcoming list.
+    initialData: upcomingRound,
+    initialDataUpdatedAt: 0,
   });
   if (upcomingRound) {
     return {data: upcomingRound, error: null, refetch: upcomingQuery.refetch};

@@ -1,9 +1,13 @@
 import type {Page} from '@playwright/test';
 import {expect, getButton} from './fixtures';
 
-export async function openAdminList(page: Page, label: 'Members' | 'Rounds') {
+/** From a tab, opens a row of the Admin menu. */
+export async function openAdminList(
+  page: Page,
+  row: 'Members' | 'Rounds' | 'Pairings' | 'Attendance',
+) {
   await getButton(page, 'Open your profile').click();
-  await getButton(page, label).click();
+  await getButton(page, new RegExp(`^${row}`)).click();
 }
 
 /** Sets a date and time field. `date` is `YYYY-MM-DD` and `time` is `HH:mm`, in league time. */

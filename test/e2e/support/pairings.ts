@@ -10,15 +10,6 @@ export const PLAYER_NAMES = [
   'Sam Okafor',
 ];
 
-/** From a tab, opens the Admin menu's list of rounds for pairings or attendance. */
-export async function openRoundList(
-  page: Page,
-  row: 'Pairings' | 'Attendance',
-) {
-  await getButton(page, 'Open your profile').click();
-  await getButton(page, new RegExp(`^${row}`)).click();
-}
-
 export function getPlayer(page: Page, name: string) {
   return getButton(page, new RegExp(`^${name}, `));
 }

@@ -6,7 +6,12 @@ import {useRequestCode} from '../../../utils/hooks/useAuth';
 import {t} from '../../../utils/i18n';
 import {showErrorToast, showSuccessToast} from '../../../utils/toasts';
 
-export function ResendCodeLink({phone}: {phone: string}) {
+interface ResendCodeLinkProps {
+  phone: string;
+  onResent: () => void;
+}
+
+export function ResendCodeLink({phone, onResent}: ResendCodeLinkProps) {
   const codeRequest = useRequestCode();
   const [sentAt, setSentAt] = useState(Date.now);
   const [now, setNow] = useState(sentAt);
@@ -26,6 +31,7 @@ export function ResendCodeLink({phone}: {phone: string}) {
     codeRequest.mutate(phone, {
       onSuccess() {
         setSentAt(Date.now());
+        onResent();
         showSuccessToast(t('codeEntry.resent'));
       },
       onError: showErrorToast,

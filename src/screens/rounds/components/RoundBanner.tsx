@@ -13,7 +13,12 @@ import {useLeagueClock} from '../../../utils/hooks/useLeague';
 import {useLinks} from '../../../utils/hooks/useLinks';
 import {t} from '../../../utils/i18n';
 
-const TITLE_BAR_HEIGHT = 60;
+const TITLE_ROW_HEIGHT = 60;
+
+/** Includes the status bar. */
+export function useTitleBarHeight(): number {
+  return useSafeAreaInsets().top + TITLE_ROW_HEIGHT;
+}
 
 interface RoundTitleBarProps {
   title: string;
@@ -26,7 +31,7 @@ export function RoundTitleBar({title, isScrolled}: RoundTitleBarProps) {
   return (
     <View
       className={`absolute inset-x-0 top-0 z-10 flex-row items-center gap-3 px-5 ${isScrolled ? 'bg-brand' : 'bg-transparent'}`}
-      style={{paddingTop: insets.top, height: insets.top + TITLE_BAR_HEIGHT}}>
+      style={{paddingTop: insets.top, height: insets.top + TITLE_ROW_HEIGHT}}>
       <BackButton variant="onBrand" />
       {isScrolled && (
         <AppText
@@ -43,14 +48,14 @@ export function RoundTitleBar({title, isScrolled}: RoundTitleBarProps) {
 }
 
 export function RoundBanner({round}: {round: Round}) {
-  const insets = useSafeAreaInsets();
+  const paddingTop = useTitleBarHeight();
   const clock = useLeagueClock();
   const {openMap} = useLinks();
   const {courseName, courseAddress} = round;
   return (
     <View
       className="mb-4 overflow-hidden rounded-b-header bg-brand px-5 pb-5"
-      style={{paddingTop: insets.top + TITLE_BAR_HEIGHT}}>
+      style={{paddingTop}}>
       <CourseArtwork className="bottom-0" />
       <View className="mr-[70px] gap-1">
         <AppText variant="overline" color="accent">

@@ -1,5 +1,6 @@
 import {useMemo, useState} from 'react';
 import {View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {RowCardSlice} from '../../../../components/Card';
 import {ChipGroup} from '../../../../components/ChipGroup';
 import {SearchField} from '../../../../components/fields/SearchField';
@@ -59,10 +60,11 @@ export function RoundRsvpList({round, onRefreshRound}: RoundRsvpListProps) {
     'all',
   );
   const isSearching = searchText !== '';
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
 
   const header = (
     <View className="gap-3 pb-3">
-      {!isSearching && <RoundOverview round={round} />}
+      {!isSearching && !isKeyboardVisible && <RoundOverview round={round} />}
       <SectionHeader title={t('adminRounds.rsvps')} />
       {rsvpsQuery.data && (
         <>
