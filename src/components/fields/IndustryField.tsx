@@ -45,8 +45,8 @@ export function IndustryField<Values extends FieldValues, Output = Values>({
   const {width, height} = useWindowDimensions();
   const label = t('profile.industry');
   const styles = {
-    trigger: {flex: 1, minHeight: 48},
-    triggerText: {color: palette.foreground, fontSize: 15},
+    trigger: {flex: 1},
+    triggerText: {color: palette.foreground, fontSize: 15, paddingVertical: 13},
     list: {
       width: width - 2 * GUTTER,
       maxHeight: height * 0.7,
