@@ -1,4 +1,5 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
+import {SHORT_SCREEN_HEIGHT} from '../constants/theme';
 import {AppText} from './AppText';
 import {Button, type ButtonProps} from './Button';
 import {Icon, type IconName} from './Icon';
@@ -44,9 +45,11 @@ interface EmptyStateProps extends IllustratedMessageProps {
 }
 
 export function EmptyState({action, ...messageProps}: EmptyStateProps) {
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   return (
-    <View className="grow items-center justify-center gap-4 px-5 py-8">
-      <IllustratedMessage {...messageProps} size={96} />
+    <View
+      className={`grow items-center justify-center gap-4 ${isShortScreen ? 'py-1' : 'px-5 py-8'}`}>
+      <IllustratedMessage {...messageProps} size={isShortScreen ? 56 : 96} />
       {action && <Button {...action} />}
     </View>
   );

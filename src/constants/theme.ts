@@ -19,5 +19,7 @@ export const AVATAR_COLORS = [
 
 export const GUTTER = 20;
 export const TAB_BAR_HEIGHT = 64;
+export const SHORT_SCREEN_HEIGHT = 660;
 export const MAX_FONT_SCALE = 2;
 export const FLOATING_SHADOW = {boxShadow: '0 8px 24px rgba(0, 0, 0, 0.16)'};
+export const HEADER_SHADOW = {boxShadow: '0 2px 8px rgba(0, 0, 0, 0.06)'};

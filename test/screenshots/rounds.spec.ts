@@ -137,6 +137,7 @@ test('very long text', async ({signIn, league}) => {
   await getButton(page, /Your foursome/).click();
   await captureScreen(page, 'round-detail-long-text');
   await scrollToEnd(page);
+  await expect(getVisibleText(page, 'Notes')).toBeInViewport();
   await captureScreen(page, 'round-detail-long-text-scrolled');
 });
 

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {TAB_BAR_HEIGHT} from '../../constants/theme';
+import {HEADER_SHADOW, TAB_BAR_HEIGHT} from '../../constants/theme';
 import {AppText} from '../AppText';
 import {Logo} from '../artwork/Logo';
 import {OfflineBar} from './OfflineBar';
@@ -22,8 +22,8 @@ export function TabScreen({title, action, controls, children}: TabScreenProps) {
   return (
     <View className="flex-1 bg-background">
       <View
-        className="flex-row items-center gap-3 rounded-b-header bg-surface px-5 pb-4"
-        style={{paddingTop: insets.top + 10}}>
+        className="z-10 flex-row items-center gap-3 rounded-b-header bg-surface px-5 pb-4"
+        style={{...HEADER_SHADOW, paddingTop: insets.top + 10}}>
         <Logo size={40} />
         <AppText
           role="heading"

@@ -28,7 +28,7 @@ export function ProfileScreen({navigation}: StackScreenProps<'Profile'>) {
       <ScreenScrollView onRefresh={refetch}>
         <Card className="flex-row flex-wrap items-center justify-end gap-3">
           <Avatar member={profile} size={60} />
-          <View className="grow basis-24">
+          <View className="grow basis-20">
             <AppText variant="strong" numberOfLines={3}>
               {profile.name}
             </AppText>

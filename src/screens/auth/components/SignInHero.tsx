@@ -4,16 +4,15 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../../../components/AppText';
 import {CourseArtwork} from '../../../components/artwork/CourseArtwork';
 import {Logo} from '../../../components/artwork/Logo';
+import {SHORT_SCREEN_HEIGHT} from '../../../constants/theme';
 import {t} from '../../../utils/i18n';
-
-const MIN_HEIGHT_FOR_HEADLINE = 660;
 
 /** Shrinks to the logo row on a short screen or while the keyboard is open. */
 export function SignInHero() {
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
-  const isCompact = isKeyboardVisible || height < MIN_HEIGHT_FOR_HEADLINE;
+  const isCompact = isKeyboardVisible || height < SHORT_SCREEN_HEIGHT;
   return (
     <View
       className="overflow-hidden rounded-b-header bg-brand px-6"
