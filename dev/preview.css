@@ -72,3 +72,8 @@ textarea {
 #banners > button {
   pointer-events: auto;
 }
+
+/* Posting pairings texts every player at once. */
+#banners > :nth-last-child(n + 4) {
+  display: none;
+}

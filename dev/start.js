@@ -26,14 +26,13 @@ if (!fs.existsSync(PYTHON)) {
 const preparation = spawnSync(PYTHON, ['manage.py', 'prepare_dev_database'], {
   cwd: SERVER_DIRECTORY,
   env,
-  stdio: 'inherit',
+  stdio: ['ignore', 'pipe', 'inherit'],
+  encoding: 'utf8',
 });
 if (preparation.status !== 0) {
   process.exit(1);
 }
-console.log(
-  `\nPreview: http://127.0.0.1:${PREVIEW_PORT} (the first build takes a minute)\n`,
-);
+console.log('Starting. The first build of the preview takes a minute.');
 
 const {web, worker, beat} = readProcfile();
 const serverCommands = Object.entries({
@@ -46,9 +45,17 @@ const appCommands = [
   {name: 'preview', command: 'webpack serve --config dev/webpack.config.js'},
 ];
 
-const {result} = concurrently([...serverCommands, ...appCommands], {
+const {commands, result} = concurrently([...serverCommands, ...appCommands], {
   cwd: path.resolve(__dirname, '..'),
   prefix: 'name',
   killOthersOn: ['failure'],
 });
 result.catch(() => (process.exitCode = 1));
+
+// Printed after the first build, so that the processes' start-up output does not bury it.
+const firstBuild = commands.at(-1).stdout.subscribe(() => {
+  firstBuild.unsubscribe();
+  console.log(
+    `\nPreview: http://127.0.0.1:${PREVIEW_PORT}\n${preparation.stdout}`,
+  );
+});

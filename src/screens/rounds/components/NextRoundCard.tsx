@@ -46,7 +46,9 @@ export function NextRoundCard({savedRound, onPress}: NextRoundCardProps) {
             {t('rounds.nextRound', {day: describeDaysUntil(round, clock)})}
           </AppText>
           <Badge
-            label={t(`rsvp.statuses.${round.myRsvp ?? 'none'}`)}
+            label={t(
+              `rsvp.statuses.${round.myRsvp ?? (isRsvpOpen ? 'none' : 'missed')}`,
+            )}
             tone={isIn ? 'accent' : 'onBrand'}
             icon={isIn ? 'check' : undefined}
           />

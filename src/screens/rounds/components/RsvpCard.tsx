@@ -1,3 +1,4 @@
+import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {IconLabel} from '../../../components/IconLabel';
 import {Notice} from '../../../components/Notice';
@@ -5,6 +6,7 @@ import {StatRow} from '../../../components/StatRow';
 import type {Round} from '../../../services/types';
 import {getRsvpState} from '../../../utils/helpers/rounds';
 import {useLeagueClock} from '../../../utils/hooks/useLeague';
+import {useProfile} from '../../../utils/hooks/useProfile';
 import {useRsvp} from '../../../utils/hooks/useRounds';
 import {t} from '../../../utils/i18n';
 import {describeDeadline} from '../roundText';
@@ -13,6 +15,7 @@ import {RsvpButtons} from './RsvpButtons';
 export function RsvpCard({savedRound}: {savedRound: Round}) {
   const {round, sendRsvp} = useRsvp(savedRound);
   const clock = useLeagueClock(round.rsvpDeadline);
+  const {isAdmin} = useProfile();
   const rsvpState = getRsvpState(round, clock.now);
   const isOpen = rsvpState === 'open';
 
@@ -48,6 +51,14 @@ export function RsvpCard({savedRound}: {savedRound: Round}) {
         label={isOpen ? describeDeadline(round, clock) : t('rsvp.closed')}
         className="justify-center"
       />
+      {!isOpen && !isAdmin && (
+        <AppText
+          variant="caption"
+          color="secondary"
+          className="-mt-2 text-center">
+          {t('rsvp.closedHint')}
+        </AppText>
+      )}
     </Card>
   );
 }
