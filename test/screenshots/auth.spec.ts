@@ -37,4 +37,6 @@ test('first sign-in', async ({openApp, league}) => {
   await getButton(page, 'Save and continue').click();
   await expect(getButton(page, /Finish your profile/)).toBeVisible();
   await captureScreen(page, 'rounds-new-member');
+  await getButton(page, /Next round/i).click();
+  await captureScreen(page, 'round-detail-closed');
 });
