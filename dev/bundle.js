@@ -47,6 +47,10 @@ function listProblems(bundlePath) {
   const problems = sources
     .filter(source => /^(dev|test)\//.test(path.relative(PROJECT_ROOT, source)))
     .map(source => `includes ${source}`);
+  // NativeWind generates its styles during the build, and reports no error if they are missing.
+  if (!fs.readFileSync(bundlePath, 'utf8').includes('rootVariables:{')) {
+    problems.push('has no NativeWind styles');
+  }
   if (fs.statSync(bundlePath).size > MAX_BUNDLE_BYTES) {
     problems.push(`exceeds MAX_BUNDLE_BYTES (${MAX_BUNDLE_BYTES})`);
   }
