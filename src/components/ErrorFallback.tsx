@@ -5,7 +5,7 @@ import {EmptyState} from './EmptyState';
 
 export function ErrorFallback({resetErrorBoundary}: FallbackProps) {
   return (
-    <View className="flex-1 bg-background">
+    <View className="flex-1 bg-background px-5">
       <EmptyState
         icon="warning"
         tone="danger"
