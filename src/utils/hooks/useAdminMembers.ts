@@ -11,6 +11,7 @@ import {
   updateMember,
   type AdminMemberChanges,
 } from '../../services/adminMemberService';
+import type {MemberSummary} from '../../services/types';
 import {invalidateResources} from './resources';
 import {profileQueryOptions} from './useProfile';
 
@@ -22,6 +23,15 @@ const membersQueryOptions = queryOptions({
 /** Every member, inactive and unnamed ones included, sorted by name. */
 export function useAdminMembers() {
   return useQuery(membersQueryOptions);
+}
+
+/** The phone of a member with no name. The member list is fetched only for such a member. */
+export function useUnnamedMemberPhone({
+  id,
+  name,
+}: MemberSummary): string | undefined {
+  const {data: members} = useQuery({...membersQueryOptions, enabled: !name});
+  return name ? undefined : members?.find(member => member.id === id)?.phone;
 }
 
 export function useAddMember() {

@@ -4,7 +4,7 @@ import type {Round, Schemas} from '../../../../services/types';
 import {describeCompany} from '../../../../utils/helpers/memberDisplay';
 import {formatPhone} from '../../../../utils/helpers/phoneNumbers';
 import {findMemberGroup} from '../../../../utils/helpers/rounds';
-import {useAdminMembers} from '../../../../utils/hooks/useAdminMembers';
+import {useUnnamedMemberPhone} from '../../../../utils/hooks/useAdminMembers';
 import {t} from '../../../../utils/i18n';
 
 const RESPONSE_TONES = {in: 'success', out: 'danger', none: 'neutral'} as const;
@@ -20,10 +20,7 @@ export function MemberRsvpRow({round, rsvp, onPress}: MemberRsvpRowProps) {
   const response = rsvp.response ?? 'none';
   const group = findMemberGroup(round, member.id);
   // A member who has not added a name yet is known to the admin by their number.
-  const adminMembers = useAdminMembers().data;
-  const phone = member.name
-    ? undefined
-    : adminMembers?.find(({id}) => id === member.id)?.phone;
+  const phone = useUnnamedMemberPhone(member);
   return (
     <MemberRow
       member={member}
