@@ -3,15 +3,16 @@ import type {ColorName} from '../constants/theme';
 import {usePalette} from '../utils/hooks/usePalette';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
+import {TONES} from './tones';
 
 const VARIANTS = {
   primary: {className: 'bg-inverse', color: 'on-inverse'},
-  accent: {className: 'bg-accent', color: 'on-accent'},
+  accent: TONES.accent,
   tonal: {className: 'bg-muted', color: 'foreground'},
   outline: {className: 'border border-border bg-surface', color: 'foreground'},
-  danger: {className: 'bg-danger-soft', color: 'danger'},
-  info: {className: 'bg-info-soft', color: 'info'},
-  onBrand: {className: 'bg-on-brand/15', color: 'on-brand'},
+  danger: TONES.danger,
+  info: TONES.info,
+  onBrand: TONES.onBrand,
   onBrandSolid: {className: 'bg-on-brand', color: 'brand'},
 } satisfies Record<string, {className: string; color: ColorName}>;
 

@@ -1,11 +1,12 @@
 import {Pressable} from 'react-native';
 import type {ColorName} from '../constants/theme';
 import {Icon, type IconName} from './Icon';
+import {TONES} from './tones';
 
 const VARIANTS = {
   surface: {className: 'bg-surface', color: 'foreground'},
-  accent: {className: 'bg-accent', color: 'on-accent'},
-  onBrand: {className: 'bg-on-brand/15', color: 'on-brand'},
+  accent: TONES.accent,
+  onBrand: TONES.onBrand,
   plain: {className: '', color: 'secondary'},
 } satisfies Record<string, {className: string; color: ColorName}>;
 

@@ -4,7 +4,7 @@ import type {Round} from '../services/types';
 import {
   formatDate,
   formatTime,
-  getLeagueDate,
+  isInCurrentYear,
 } from '../utils/helpers/leagueTime';
 import {getFormatLabel} from '../utils/helpers/rounds';
 import {useLeagueClock} from '../utils/hooks/useLeague';
@@ -40,12 +40,11 @@ export function RoundSummary({
   detail,
   badge,
 }: RoundSummaryProps) {
-  const {now, timeZone} = useLeagueClock();
-  const year = round.date.slice(0, 4);
+  const clock = useLeagueClock();
   const subtitleParts = [
-    `${formatDate(round.date, 'EEE')} ${formatTime(round.teeTime, timeZone)}`,
+    `${formatDate(round.date, 'EEE')} ${formatTime(round.teeTime, clock.timeZone)}`,
     getFormatLabel(round),
-    !getLeagueDate(now, timeZone).startsWith(year) && year,
+    !isInCurrentYear(round.date, clock) && formatDate(round.date, 'yyyy'),
   ];
   return (
     <Pressable

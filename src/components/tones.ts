@@ -1,6 +1,6 @@
 import type {ColorName} from '../constants/theme';
 
-/** The background and text colors of badges, notices and icon circles. */
+/** The background and text colors of badges, notices, icon circles and buttons. */
 export const TONES = {
   neutral: {className: 'bg-muted', color: 'secondary'},
   accent: {className: 'bg-accent', color: 'on-accent'},

@@ -5,6 +5,7 @@ import {
   formatTime,
   type LeagueClock,
 } from '../../utils/helpers/leagueTime';
+import {getRsvpState} from '../../utils/helpers/rounds';
 import {t} from '../../utils/i18n';
 
 export function describeDaysUntil(round: Round, clock: LeagueClock): string {
@@ -14,7 +15,11 @@ export function describeDaysUntil(round: Round, clock: LeagueClock): string {
   );
 }
 
+/** Returns "RSVP by tomorrow, 5:00 PM" while RSVPs are open, and "RSVP closed" otherwise. */
 export function describeDeadline(round: Round, clock: LeagueClock): string {
+  if (getRsvpState(round, clock.now) !== 'open') {
+    return t('rsvp.closed');
+  }
   return t('rsvp.deadline', {
     deadline: formatRelativeInstant(round.rsvpDeadline, clock),
   });

@@ -47,9 +47,19 @@ export function formatDate(date: string, pattern: string): string {
   return format(parseISO(date), pattern);
 }
 
-function getYearSuffix(date: string, {now, timeZone}: LeagueClock): string {
-  const year = date.slice(0, 4);
-  return getLeagueDate(now, timeZone).startsWith(year) ? '' : `, ${year}`;
+export function isPast(instant: string, now: Date): boolean {
+  return Date.parse(instant) <= now.getTime();
+}
+
+export function isInCurrentYear(
+  date: string,
+  {now, timeZone}: LeagueClock,
+): boolean {
+  return getLeagueDate(now, timeZone).startsWith(date.slice(0, 4));
+}
+
+function getYearSuffix(date: string, clock: LeagueClock): string {
+  return isInCurrentYear(date, clock) ? '' : `, ${date.slice(0, 4)}`;
 }
 
 /** Returns "May 13", with the year if it is not the current one. */

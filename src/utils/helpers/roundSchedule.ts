@@ -7,6 +7,7 @@ import type {Round} from '../../services/types';
 import {
   countDaysUntil,
   getLeagueDate,
+  isPast,
   type Instant,
   type LeagueClock,
 } from './leagueTime';
@@ -57,10 +58,6 @@ function addLeagueDays(
   );
 }
 
-export function isPast(instant: string, {now}: LeagueClock): boolean {
-  return Date.parse(instant) <= now.getTime();
-}
-
 export function isDeadlineAfterTeeTime({
   teeTime,
   rsvpDeadline,
@@ -92,9 +89,9 @@ export function getFollowingDeadline(
 ): string {
   const rsvpDeadline = shiftDeadline(original, teeTime, clock);
   const wouldCloseRsvps =
-    !isPast(original.rsvpDeadline, clock) &&
-    isPast(rsvpDeadline, clock) &&
-    !isPast(teeTime, clock);
+    !isPast(original.rsvpDeadline, clock.now) &&
+    isPast(rsvpDeadline, clock.now) &&
+    !isPast(teeTime, clock.now);
   return wouldCloseRsvps ? teeTime : rsvpDeadline;
 }
 
@@ -115,7 +112,7 @@ export function suggestSchedule(
   for (let dayCount = DAYS_PER_WEEK; ; dayCount += DAYS_PER_WEEK) {
     const teeTime = addLeagueDays(latestRound.teeTime, dayCount, timeZone);
     const rsvpDeadline = shiftDeadline(latestRound, teeTime, clock);
-    if (!isPast(rsvpDeadline, clock)) {
+    if (!isPast(rsvpDeadline, clock.now)) {
       return {teeTime, rsvpDeadline};
     }
   }

@@ -1,9 +1,6 @@
 import type {Round} from '../../services/types';
+import {isPast} from './leagueTime';
 import {getRsvpState, isUnplayed} from './rounds';
-
-function hasTeeTimePassed(round: Round, now: Date): boolean {
-  return Date.parse(round.teeTime) <= now.getTime();
-}
 
 /** True from the RSVP deadline to the tee time of a round with players and no posted groups. */
 export function isPairingDue(round: Round, now: Date): boolean {
@@ -11,16 +8,16 @@ export function isPairingDue(round: Round, now: Date): boolean {
     round.status === 'scheduled' &&
     round.inCount > 0 &&
     getRsvpState(round, now) === 'closed' &&
-    !hasTeeTimePassed(round, now)
+    !isPast(round.teeTime, now)
   );
 }
 
 export function acceptsAttendance(round: Round, now: Date): boolean {
-  return round.status !== 'cancelled' && hasTeeTimePassed(round, now);
+  return round.status !== 'cancelled' && isPast(round.teeTime, now);
 }
 
 export function isAttendanceDue(round: Round, now: Date): boolean {
-  return isUnplayed(round) && hasTeeTimePassed(round, now);
+  return isUnplayed(round) && isPast(round.teeTime, now);
 }
 
 /** Returns the rounds that accept attendance, latest first, each once. */

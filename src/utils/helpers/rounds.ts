@@ -1,5 +1,6 @@
 import type {Group, Round, RsvpResponse} from '../../services/types';
 import {t} from '../i18n';
+import {isPast} from './leagueTime';
 
 export type RsvpState = 'open' | 'closed' | 'cancelled';
 
@@ -11,7 +12,7 @@ export function getRsvpState(round: Round, now: Date): RsvpState {
   if (round.status === 'cancelled') {
     return 'cancelled';
   }
-  return isUnplayed(round) && now.getTime() < Date.parse(round.rsvpDeadline)
+  return isUnplayed(round) && !isPast(round.rsvpDeadline, now)
     ? 'open'
     : 'closed';
 }

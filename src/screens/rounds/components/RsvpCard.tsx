@@ -48,7 +48,7 @@ export function RsvpCard({savedRound}: {savedRound: Round}) {
       <RsvpButtons round={round} isDisabled={!isOpen} onRespond={sendRsvp} />
       <IconLabel
         icon={isOpen ? 'clock' : 'lock'}
-        label={isOpen ? describeDeadline(round, clock) : t('rsvp.closed')}
+        label={describeDeadline(round, clock)}
         className="justify-center"
       />
       {!isOpen && !isAdmin && (

@@ -8,7 +8,6 @@ import type {Round} from '../../../services/types';
 import {getRsvpState, isUnplayed} from '../../../utils/helpers/rounds';
 import {useLeagueClock} from '../../../utils/hooks/useLeague';
 import {useRsvp} from '../../../utils/hooks/useRounds';
-import {t} from '../../../utils/i18n';
 import {describeDeadline} from '../roundText';
 import {RsvpButtons} from './RsvpButtons';
 
@@ -35,7 +34,7 @@ export function UpcomingRoundCard({
     <AppText
       variant={isReplyDue ? 'label' : 'caption'}
       color={isReplyDue ? 'warning' : 'secondary'}>
-      {isRsvpOpen ? describeDeadline(round, clock) : t('rsvp.closed')}
+      {describeDeadline(round, clock)}
     </AppText>
   );
 

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import type {Round} from '../../../../services/types';
 import {pickChangedFields} from '../../../../utils/helpers/changedFields';
-import {isPast} from '../../../../utils/helpers/roundSchedule';
+import {isPast} from '../../../../utils/helpers/leagueTime';
 import {useUpdateRound} from '../../../../utils/hooks/useAdminRounds';
 import {useLeagueClock} from '../../../../utils/hooks/useLeague';
 import {t} from '../../../../utils/i18n';
@@ -38,7 +38,7 @@ export function EditRoundForm({round}: {round: Round}) {
       isNew={false}
       initialValues={initialValues}
       notice={
-        isPast(round.teeTime, clock) ? undefined : t('roundForm.notifyHint')
+        isPast(round.teeTime, clock.now) ? undefined : t('roundForm.notifyHint')
       }
       onSave={saveChanges}
     />

@@ -2,9 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {RowCard} from '../../../../components/Card';
 import {MenuRow} from '../../../../components/Row';
 import type {Round} from '../../../../services/types';
-import {formatDay} from '../../../../utils/helpers/leagueTime';
-import {isPast} from '../../../../utils/helpers/roundSchedule';
-import {getRsvpState, isUnplayed} from '../../../../utils/helpers/rounds';
+import {formatDay, isPast} from '../../../../utils/helpers/leagueTime';
+import {isUnplayed} from '../../../../utils/helpers/rounds';
 import {acceptsAttendance} from '../../../../utils/helpers/roundTasks';
 import {useCancelRound} from '../../../../utils/hooks/useAdminRounds';
 import {useLeagueClock} from '../../../../utils/hooks/useLeague';
@@ -23,7 +22,7 @@ function CancelRoundRow({round}: {round: Round}) {
       day: formatDay(round.date, clock),
     }),
     round.inCount > 0 &&
-      !isPast(round.teeTime, clock) &&
+      !isPast(round.teeTime, clock.now) &&
       t('adminRounds.playersNotified', {count: round.inCount}),
   ];
 
@@ -53,15 +52,11 @@ export function RoundOverview({round}: {round: Round}) {
   const navigation = useNavigation();
   const clock = useLeagueClock(round.rsvpDeadline);
   const params = {roundId: round.id};
-  const rsvpStatus =
-    getRsvpState(round, clock.now) === 'open'
-      ? describeDeadline(round, clock)
-      : t('rsvp.closed');
   return (
     <>
       <AdminRoundCard
         round={round}
-        detail={isUnplayed(round) ? rsvpStatus : undefined}
+        detail={isUnplayed(round) ? describeDeadline(round, clock) : undefined}
         onPress={() => navigation.navigate('RoundDetail', params)}
       />
       {round.status !== 'cancelled' && (

@@ -6,11 +6,9 @@ import {
   formatTime,
   getLeagueDate,
   getTimeZoneLabel,
-} from '../../../../utils/helpers/leagueTime';
-import {
-  combineDateAndTime,
   isPast,
-} from '../../../../utils/helpers/roundSchedule';
+} from '../../../../utils/helpers/leagueTime';
+import {combineDateAndTime} from '../../../../utils/helpers/roundSchedule';
 import {useLeagueClock} from '../../../../utils/hooks/useLeague';
 import {t} from '../../../../utils/i18n';
 import type {RoundScheduleState} from '../useRoundSchedule';
@@ -55,7 +53,7 @@ export function TeeTimeFields({schedule}: ScheduleFieldProps) {
           className={widthClass}
         />
       </View>
-      {isPast(teeTime, clock) && (
+      {isPast(teeTime, clock.now) && (
         <Notice
           tone="warning"
           icon="clock"
@@ -73,7 +71,7 @@ export function DeadlineField({schedule}: ScheduleFieldProps) {
   const day = formatDay(getLeagueDate(deadline, timeZone), clock);
 
   function getHint(): string | undefined {
-    if (isPast(deadline, clock) && !isPast(teeTime, clock)) {
+    if (isPast(deadline, clock.now) && !isPast(teeTime, clock.now)) {
       return t('roundForm.deadlinePassed');
     }
     return schedule.isDeadlineFollowing
